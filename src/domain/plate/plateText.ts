@@ -1,0 +1,44 @@
+import {
+  getPlateFlag,
+  getScaledCount,
+  type PlateCount,
+  type PlateFlag,
+  type Sector,
+} from './plate';
+
+export const FLAG_ABBREVIATIONS: Record<PlateFlag, string> = {
+  tntc: 'TNTC',
+  spreader: 'SPR',
+};
+
+export const FLAG_NAMES: Record<PlateFlag, string> = {
+  tntc: 'Too many to count',
+  spreader: 'Spreader',
+};
+
+export const SECTOR_LABELS: Record<Sector, string> = {
+  1: 'Whole',
+  2: '½',
+  4: '¼',
+  8: '⅛',
+};
+
+/** "168", "42 × 4 = 168", "TNTC", "SPR" or "Not counted". */
+export const formatPlateCount = (plate: PlateCount): string => {
+  const flag = getPlateFlag(plate);
+  if (flag) {
+    return FLAG_ABBREVIATIONS[flag];
+  }
+  if (plate.rawCount === null) {
+    return 'Not counted';
+  }
+  return plate.sector === 1
+    ? String(plate.rawCount)
+    : `${plate.rawCount} × ${plate.sector} = ${getScaledCount(plate)}`;
+};
+
+/** `formatPlateCount` without abbreviations, for a screen reader. */
+export const describePlateCount = (plate: PlateCount): string => {
+  const flag = getPlateFlag(plate);
+  return flag ? FLAG_NAMES[flag] : formatPlateCount(plate);
+};
