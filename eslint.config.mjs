@@ -13,6 +13,7 @@ const LAYERS = [
   'hooks',
   'store',
   'services',
+  'drawing',
   'theme',
   'domain',
   'utils',

@@ -12,6 +12,10 @@ export const formatPowerOfTen = (exponent: number): string => {
 export const describePowerOfTen = (exponent: number): string =>
   `10 to the power ${exponent < 0 ? 'minus ' : ''}${Math.abs(exponent)}`;
 
+/** −2 gives "0.01". `exponent` must not be positive. */
+export const formatDilutionFactor = (exponent: number): string =>
+  exponent === 0 ? '1' : `0.${'0'.repeat(-exponent - 1)}1`;
+
 /** A plate's dilution exponent and its zero-based index in that dilution. */
 export type PlatePosition = { exponent: number; plateIndex: number };
 

@@ -1,4 +1,5 @@
 import {
+  type Assistance,
   getPlateFlag,
   getScaledCount,
   type PlateCount,
@@ -42,3 +43,11 @@ export const describePlateCount = (plate: PlateCount): string => {
   const flag = getPlateFlag(plate);
   return flag ? FLAG_NAMES[flag] : formatPlateCount(plate);
 };
+
+/** "168, TNTC" */
+export const formatPlateCounts = (plates: PlateCount[]): string =>
+  plates.map(formatPlateCount).join(', ');
+
+/** "120 suggested, 3 added, 5 removed" */
+export const formatAssistance = (assistance: Assistance): string =>
+  `${assistance.suggestedCount} suggested, ${assistance.addedCount} added, ${assistance.removedCount} removed`;
