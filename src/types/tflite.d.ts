@@ -1,0 +1,5 @@
+/** A bundled model: Metro exports its numeric asset id. */
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
