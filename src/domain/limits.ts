@@ -6,6 +6,9 @@ export type Limits = {
   confUpper: number;
 };
 
+/** The limits that are checked against another limit. */
+export type OrderedLimit = 'lower' | 'confLower' | 'confUpper';
+
 export const STANDARD_LIMITS: Limits = {
   lower: 10,
   upper: 300,
@@ -23,8 +26,8 @@ export const areLimitsEqual = (first: Limits, second: Limits): boolean =>
   first.confUpper === second.confUpper;
 
 /** Lists the fields that violate confLower ≤ lower < upper ≤ confUpper. */
-export const findMisorderedLimits = (limits: Limits): (keyof Limits)[] => {
-  const fields: (keyof Limits)[] = [];
+export const findMisorderedLimits = (limits: Limits): OrderedLimit[] => {
+  const fields: OrderedLimit[] = [];
   if (limits.lower >= limits.upper) {
     fields.push('lower');
   }

@@ -12,3 +12,23 @@ export const joinWithDots = (...parts: (string | false)[]): string =>
 /** Trims `text` and replaces each run of whitespace with one space. */
 export const collapseWhitespace = (text: string): string =>
   text.trim().replace(/\s+/g, ' ');
+
+/** Letters with a stroke or ligature, which Unicode does not decompose. */
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ς: 'σ',
+};
+
+/** Removes case, accents and extra whitespace, for comparing text. */
+export const foldText = (text: string): string =>
+  collapseWhitespace(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter);

@@ -11,6 +11,12 @@ export const createPhotoPath = (sampleId: string, photoId: string): string =>
 export const getThumbnailPath = (photoPath: string): string =>
   `${photoPath}.thumbnail.jpg`;
 
-/** Accepts the path of a photo, a thumbnail or a partial copy. */
+/** Accepts the path of a photo or of its thumbnail. */
 export const getOwnerSampleId = (path: string): string =>
   path.slice(PHOTO_DIRECTORY.length + 1, path.indexOf('.'));
+
+/** The photo and its thumbnail. */
+export const listPhotoFiles = (photoPath: string): string[] => [
+  photoPath,
+  getThumbnailPath(photoPath),
+];

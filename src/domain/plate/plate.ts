@@ -30,7 +30,7 @@ export type Assistance = {
 
 /** The fields of a plate that the analyst edits. */
 export type PlateReading = PlateCount & {
-  /** Whether `rawCount` was typed, or is the number of marks in the sector. */
+  /** `marked`: `rawCount` counts the marks in the sector. `typed`: no marks. */
   countMethod: 'typed' | 'marked';
   /** Relative to the document directory. */
   photoPath: string | null;

@@ -4,7 +4,7 @@ import {
   getScaledCount,
   type PlateCount,
   type PlateFlag,
-  type Sector,
+  type PlateReading,
 } from './plate';
 
 export const FLAG_ABBREVIATIONS: Record<PlateFlag, string> = {
@@ -15,13 +15,6 @@ export const FLAG_ABBREVIATIONS: Record<PlateFlag, string> = {
 export const FLAG_NAMES: Record<PlateFlag, string> = {
   tntc: 'Too many to count',
   spreader: 'Spreader',
-};
-
-export const SECTOR_LABELS: Record<Sector, string> = {
-  1: 'Whole',
-  2: '½',
-  4: '¼',
-  8: '⅛',
 };
 
 /** "168", "42 × 4 = 168", "TNTC", "SPR" or "Not counted". */
@@ -51,3 +44,26 @@ export const formatPlateCounts = (plates: PlateCount[]): string =>
 /** "120 suggested, 3 added, 5 removed" */
 export const formatAssistance = (assistance: Assistance): string =>
   `${assistance.suggestedCount} suggested, ${assistance.addedCount} added, ${assistance.removedCount} removed`;
+
+/** For a table cell: "168", "TNTC", "SPR" or "–". */
+export const formatCellCount = (plate: PlateCount): string => {
+  const flag = getPlateFlag(plate);
+  return flag ? FLAG_ABBREVIATIONS[flag] : String(getScaledCount(plate) ?? '–');
+};
+
+/** "42 × 4" for a count made in a sector; otherwise empty. */
+export const formatSectorNote = (plate: PlateCount): string =>
+  plate.sector > 1 && getScaledCount(plate) !== null
+    ? `${plate.rawCount} × ${plate.sector}`
+    : '';
+
+/** How the count was made; empty for a flagged or uncounted plate. */
+export const formatCountMethod = (reading: PlateReading): string => {
+  if (getScaledCount(reading) === null) {
+    return '';
+  }
+  if (reading.assistance) {
+    return `Assisted count: ${formatAssistance(reading.assistance)}`;
+  }
+  return reading.countMethod === 'typed' ? 'Typed count' : 'Counted by marks';
+};

@@ -42,6 +42,15 @@ export const listIncompletePlates = <P extends PlateSummary>(
 ): PositionedPlate<P>[] =>
   listPlates(series).filter(({ plate }) => !isPlateComplete(plate));
 
+/** The plates that a series of the given size has no row or column for. */
+export const listPlatesOutside = <P>(
+  series: Series<P>,
+  size: { dilutionCount: number; platesPerDilution: number },
+): P[] =>
+  series.dilutions.flatMap(({ plates }, index) =>
+    index < size.dilutionCount ? plates.slice(size.platesPerDilution) : plates,
+  );
+
 export const getPlateProgress = (
   series: Series<PlateSummary>,
 ): PlateProgress => {
@@ -55,3 +64,8 @@ export const formatPlateProgress = (series: Series<PlateSummary>): string => {
   const { completeCount, totalCount } = getPlateProgress(series);
   return `${completeCount} of ${formatQuantity(totalCount, 'plate')}`;
 };
+
+/** True when some plate has been read, and none was counted on a photo. */
+export const wasTyped = (series: Series<PlateSummary>): boolean =>
+  getPlateProgress(series).completeCount > 0 &&
+  listPlates(series).every(({ plate }) => plate.countMethod === 'typed');

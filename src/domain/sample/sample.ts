@@ -1,4 +1,4 @@
-import type { Result } from '@/domain/counting/types';
+import type { Outcome, Result } from '@/domain/counting/types';
 import type { Limits } from '@/domain/limits';
 import type { Plate } from '@/domain/plate/plate';
 
@@ -51,18 +51,23 @@ export type Sample = {
 
 export type PlateSummary = Omit<Plate, 'marks'>;
 
-/** A sample without marks or history. It cannot be saved. */
-export type SampleSummary = Omit<Sample, 'dilutions' | 'history'> & {
+/** A sample without its marks, history and steps. It cannot be saved. */
+export type SampleSummary = Omit<Sample, 'dilutions' | 'history' | 'result'> & {
   dilutions: Dilution<PlateSummary>[];
+  result: Outcome | null;
 };
 
+const summarizeResult = ({ steps, verdicts, ...outcome }: Result): Outcome =>
+  outcome;
+
 export const summarizeSample = (sample: Sample): SampleSummary => {
-  const { history, dilutions, ...fields } = sample;
+  const { history, dilutions, result, ...fields } = sample;
   return {
     ...fields,
     dilutions: dilutions.map(dilution => ({
       ...dilution,
       plates: dilution.plates.map(({ marks, ...plate }) => plate),
     })),
+    result: result && summarizeResult(result),
   };
 };

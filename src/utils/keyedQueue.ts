@@ -1,0 +1,18 @@
+/** Runs `task` after every earlier task with the same `key` has settled. */
+export type KeyedQueue = <T>(key: string, task: () => Promise<T>) => Promise<T>;
+
+export const createKeyedQueue = (): KeyedQueue => {
+  const lastTasks = new Map<string, Promise<unknown>>();
+
+  return async (key, task) => {
+    const result = (lastTasks.get(key) ?? Promise.resolve()).then(task, task);
+    lastTasks.set(key, result);
+    try {
+      return await result;
+    } finally {
+      if (lastTasks.get(key) === result) {
+        lastTasks.delete(key);
+      }
+    }
+  };
+};
