@@ -34,6 +34,12 @@ export type Haptics = { playEffect: (effect: HapticEffect) => void };
 
 export type SystemSettings = { openSettings: () => Promise<void> };
 
+/** Android's back button. */
+export type BackButton = {
+  /** Sends presses to `handler` until the returned function is called. */
+  interceptPresses: (handler: () => void) => () => void;
+};
+
 export type ExportFile = {
   /** A file name without a directory. */
   name: string;
@@ -58,6 +64,7 @@ export type Services = Repositories & {
   photoPicker: PhotoPicker;
   haptics: Haptics;
   systemSettings: SystemSettings;
+  backButton: BackButton;
   shareSheet: ShareSheet;
   inferenceEngine: InferenceEngine;
 };
