@@ -45,6 +45,7 @@ export const lightColors = {
   warningTint: palette.amber100,
   danger: palette.red700,
   dangerTint: palette.red100,
+  switchThumb: palette.white,
   photoBackground: palette.black,
   scrim: 'rgba(11, 11, 15, 0.5)',
   shadow: 'rgba(11, 11, 15, 0.12)',
@@ -69,6 +70,7 @@ export const darkColors: Colors = {
   warningTint: palette.amber900,
   danger: palette.red300,
   dangerTint: palette.red900,
+  switchThumb: palette.white,
   photoBackground: palette.black,
   scrim: 'rgba(0, 0, 0, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.5)',
@@ -85,4 +87,15 @@ export const TONE_ROLES: Record<
   accent: { foreground: 'accent', background: 'accentTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
   danger: { foreground: 'danger', background: 'dangerTint' },
+};
+
+/** Drawn over a photo, so the same in both themes. */
+export const overlayColors = {
+  mark: palette.teal300,
+  uncountedMark: 'rgba(255, 255, 255, 0.45)',
+  suggestion: '#ff9df0',
+  number: palette.white,
+  outline: 'rgba(0, 0, 0, 0.8)',
+  dimming: 'rgba(0, 0, 0, 0.6)',
+  removalTrace: palette.red300,
 };

@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { clampValue } from '@/utils/math';
+
 import { type Colors, darkColors, lightColors } from './colors';
 
 /** Each name is both the font's file name (Android) and PostScript name (iOS). */
@@ -29,13 +31,22 @@ const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, screen: 20 } as const;
+
 /** Lengths are in dp. */
 const tokens = {
   fonts,
   textStyles,
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 20 },
+  spacing,
   radius: { control: 8, cell: 12, card: 16, pill: 999 },
-  size: { touchTarget: 48, maxContentWidth: 640 },
+  size: { touchTarget: 48 },
+  /** The page padding, and a readable width on a tablet. */
+  contentColumn: {
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.screen,
+  },
   opacity: { pressed: 0.6, disabled: 0.45 },
   motionDurationMs: 200,
 } as const;
@@ -51,3 +62,7 @@ export const lightTheme: Theme = {
 };
 
 export const darkTheme: Theme = { ...tokens, isDark: true, colors: darkColors };
+
+/** Body text doubles at most; text that is already large grows less. */
+export const getMaxFontScale = (fontSize: number): number =>
+  clampValue(32 / fontSize, 1.25, 2);
