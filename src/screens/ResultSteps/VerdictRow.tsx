@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Chip } from '@/components/Chip';
+import { Fill, Row, SplitRow } from '@/components/layout';
+import type { DilutionVerdict } from '@/domain/counting/types';
+import { describePowerOfTen, formatPowerOfTen } from '@/domain/notation';
+import { formatPlateCounts } from '@/domain/plate/plateText';
+import type { Dilution } from '@/domain/sample/sample';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
+
+type VerdictRowProps = { dilution: Dilution; verdict: DilutionVerdict };
+
+const styles = StyleSheet.create({ name: { minWidth: 38 } });
+
+export const VerdictRow = ({
+  dilution,
+  verdict,
+}: VerdictRowProps): ReactNode => {
+  const { isNarrow } = useBreakpoints();
+  const name = (
+    <AppText
+      aria-label={describePowerOfTen(dilution.exponent)}
+      variant="emphasis"
+      color={verdict.isKept ? 'accent' : 'text'}
+      style={styles.name}
+    >
+      {formatPowerOfTen(dilution.exponent)}
+    </AppText>
+  );
+  const chip = verdict.isKept ? (
+    <Chip label="Kept" tone="accent" />
+  ) : (
+    <Chip label="Excluded" tone="neutral" />
+  );
+  const explanation = (
+    <>
+      <AppText>{formatPlateCounts(dilution.plates)}</AppText>
+      {[verdict.reason, ...verdict.plateReasons].map(reason => (
+        <AppText key={reason} variant="caption" color="textTertiary">
+          {reason}
+        </AppText>
+      ))}
+    </>
+  );
+
+  return isNarrow ? (
+    <View accessible>
+      <SplitRow>
+        {name}
+        {chip}
+      </SplitRow>
+      {explanation}
+    </View>
+  ) : (
+    <Row accessible>
+      {name}
+      <Fill>{explanation}</Fill>
+      {chip}
+    </Row>
+  );
+};

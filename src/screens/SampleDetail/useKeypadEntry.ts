@@ -1,0 +1,155 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import {
+  getPlateReading,
+  getScaledCount,
+  MAX_RAW_COUNT,
+  type PlateDraft,
+  type PlateFlag,
+  type PlateReading,
+  setPlateFlag,
+} from '@/domain/plate/plate';
+import { setWholePlateCount } from '@/domain/plate/readingEdits';
+import {
+  findNextPlate,
+  getPlate,
+  listIncompletePlates,
+  listPlates,
+} from '@/domain/sample/plates';
+import type { Sample } from '@/domain/sample/sample';
+import { useDialog } from '@/hooks/useDialog';
+import { useDraftWriter } from '@/hooks/useDraftWriter';
+import { useLatestState } from '@/hooks/useLatestState';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectDrafts } from '@/store/selectors';
+import { saveDraft, savePlate } from '@/store/thunks/samples';
+
+export type KeypadKey = number | PlateFlag | 'backspace' | 'next';
+
+/** `reading` is `initialReading` until a key changes it. */
+type Entry = PlateDraft & { initialReading: PlateReading; hadDraft: boolean };
+
+export type KeypadEntry = {
+  /** The current plate and what it reads so far; null while the keypad is closed. */
+  entry: PlateDraft | null;
+  openKeypad: () => void;
+  closeKeypad: () => void;
+  selectPlate: (plateId: string) => void;
+  pressKey: (key: KeypadKey) => void;
+};
+
+const isEdited = (entry: Entry): boolean =>
+  entry.reading !== entry.initialReading;
+
+/** Moving on accepts a typed draft, but never a partial count on a photo. */
+const needsSave = (entry: Entry): boolean =>
+  isEdited(entry) ||
+  (entry.hadDraft &&
+    entry.reading.countMethod === 'typed' &&
+    entry.reading.sector === 1);
+
+/** The first digit replaces the plate's count; backspace edits it. */
+const applyKey = (
+  entry: Entry,
+  key: Exclude<KeypadKey, 'next'>,
+): PlateReading => {
+  const count = getScaledCount(entry.reading) ?? 0;
+  if (key === 'backspace') {
+    return setWholePlateCount(entry.reading, Math.floor(count / 10) || null);
+  }
+  if (typeof key === 'number') {
+    const newCount = (isEdited(entry) ? count * 10 : 0) + key;
+    return newCount > MAX_RAW_COUNT
+      ? entry.reading
+      : setWholePlateCount(entry.reading, newCount);
+  }
+  return setPlateFlag(entry.initialReading, key);
+};
+
+export const useKeypadEntry = (
+  sample: Sample,
+  isInitiallyOpen: boolean,
+): KeypadEntry => {
+  const navigation = useStackNavigation();
+  const dispatch = useAppDispatch();
+  const drafts = useAppSelector(selectDrafts);
+  const showDialog = useDialog();
+  const draftWriter = useDraftWriter();
+  const firstPlateId = (
+    listIncompletePlates(sample)[0] ?? listPlates(sample)[0]
+  )?.plate.id;
+
+  const createEntry = (plateId: string | undefined): Entry | null => {
+    if (!plateId) {
+      return null;
+    }
+    const draft = drafts[plateId];
+    const reading =
+      draft?.reading ?? getPlateReading(getPlate(sample, plateId).plate);
+    return {
+      sampleId: sample.id,
+      plateId,
+      reading,
+      initialReading: reading,
+      hadDraft: draft !== undefined,
+    };
+  };
+
+  const [entry, setEntry, getEntry] = useLatestState(() =>
+    isInitiallyOpen ? createEntry(firstPlateId) : null,
+  );
+
+  /** Saves the current plate, then moves to `plateId` or closes the keypad. */
+  const moveToPlate = (plateId?: string): void => {
+    const current = getEntry();
+    if (current?.plateId === plateId) {
+      return;
+    }
+    if (current && needsSave(current)) {
+      draftWriter.cancelWrite();
+      void dispatch(savePlate(current));
+    }
+    setEntry(createEntry(plateId));
+  };
+
+  const confirmReplacement = (): Promise<boolean | undefined> =>
+    showDialog({
+      title: 'Replace the count made on the photo?',
+      message: 'Its marks will no longer count. The photo stays.',
+      actions: [{ label: 'Replace', value: true, variant: 'danger' }],
+    });
+
+  const pressKey = async (key: KeypadKey): Promise<void> => {
+    const current = getEntry();
+    if (!current) {
+      return;
+    }
+    const { sampleId, plateId } = current;
+    if (key !== 'next') {
+      if (current.reading.marks.length > 0 && !(await confirmReplacement())) {
+        return;
+      }
+      const reading = applyKey(current, key);
+      setEntry({ ...current, reading });
+      draftWriter.scheduleWrite(saveDraft({ sampleId, plateId, reading }));
+    }
+    if (typeof key !== 'number' && key !== 'backspace') {
+      moveToPlate(findNextPlate(sample, plateId)?.plate.id);
+    }
+  };
+
+  const handleRemoval = useEffectEvent(() => moveToPlate());
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => handleRemoval()),
+    [navigation],
+  );
+
+  return {
+    entry,
+    openKeypad: () => moveToPlate(firstPlateId),
+    closeKeypad: () => moveToPlate(),
+    selectPlate: moveToPlate,
+    pressKey: key => void pressKey(key),
+  };
+};
