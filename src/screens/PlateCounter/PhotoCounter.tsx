@@ -1,0 +1,153 @@
+import { type ReactNode, useState } from 'react';
+import {
+  ActivityIndicator,
+  type LayoutChangeEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+
+import { DockedPanel } from '@/components/DockedPanel';
+import { ScrollContent } from '@/components/ScrollContent';
+import { StateMessage } from '@/components/StateMessage';
+import { TextButton } from '@/components/TextButton';
+import type { Size } from '@/domain/plate/geometry';
+import { adjustDish } from '@/domain/plate/readingEdits';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useStyles } from '@/hooks/useTheme';
+import type { Theme } from '@/theme/theme';
+
+import { PhotoCanvas } from './canvas/PhotoCanvas';
+import { usePhotoImage } from './canvas/usePhotoImage';
+import { OutlinePanel } from './OutlinePanel';
+import { PhotoHint } from './PhotoHint';
+import { PhotoToolbar, TOOLBAR_HEIGHT_DP } from './PhotoToolbar';
+import { SuggestionPanel } from './SuggestionPanel';
+import { useColonySearch } from './useColonySearch';
+import type { Marking } from './useMarking';
+import { useOutlineMode } from './useOutlineMode';
+import type { ReadingEditor } from './useReadingEditor';
+
+type PhotoCounterProps = {
+  photoPath: string;
+  editor: ReadingEditor;
+  marking: Marking;
+  /** The panel's content while the analyst is marking. */
+  children: ReactNode;
+};
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    photoArea: {
+      flex: 1,
+      justifyContent: 'flex-end',
+      overflow: 'hidden',
+      backgroundColor: colors.photoBackground,
+    },
+  });
+
+/** The counter for a plate with a photo. Key it by `photoPath`. */
+export const PhotoCounter = ({
+  photoPath,
+  editor,
+  marking,
+  children,
+}: PhotoCounterProps): ReactNode => {
+  const { reading } = editor;
+  const styles = useStyles(createStyles);
+  const photo = usePhotoImage(photoPath);
+  const search = useColonySearch(reading);
+  const outline = useOutlineMode(reading);
+  const [viewSize, setViewSize] = useState<Size>();
+  const isSearching = search.state.status !== 'idle';
+  const zoomableMode = isSearching ? 'view' : 'mark';
+  const mode = outline.isAdjusting ? 'outline' : zoomableMode;
+
+  useBackButton(isSearching, search.endSearch);
+  useBackButton(outline.isAdjusting, outline.stopAdjusting);
+
+  const measureView = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    setViewSize({
+      width: layout.width,
+      height: Math.max(1, layout.height - TOOLBAR_HEIGHT_DP),
+    });
+
+  const acceptSuggestions = (): void => {
+    // After the first tap of a double tap, the suggestions are already marks.
+    if (editor.getReading() === reading) {
+      marking.acceptSuggestions(search.suggestions);
+    }
+    search.endSearch();
+  };
+
+  return (
+    <>
+      <View testID="photo-area" onLayout={measureView} style={styles.photoArea}>
+        {photo.status === 'loading' && (
+          <ActivityIndicator
+            aria-label="Opening the photo"
+            size="large"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {photo.status === 'missing' && (
+          <ScrollContent>
+            <StateMessage
+              icon={ImageOff}
+              title="Photo missing"
+              message="The file can't be opened. The count is kept."
+            />
+          </ScrollContent>
+        )}
+        {photo.status === 'ready' && viewSize && (
+          <PhotoCanvas
+            image={photo.image}
+            font={photo.font}
+            viewSize={viewSize}
+            reading={reading}
+            suggestions={search.suggestions}
+            areMarksHidden={marking.areMarksHidden && !isSearching}
+            mode={mode}
+            getReading={editor.getReading}
+            onTap={marking.applyTap}
+            onAdjustDish={adjust =>
+              editor.editReading(current => adjustDish(current, adjust))
+            }
+          />
+        )}
+        {photo.status === 'ready' && mode === 'mark' && (
+          <>
+            {marking.hint && <PhotoHint message={marking.hint} />}
+            {!marking.hint && outline.isOffered && (
+              <PhotoHint
+                message="Is the sector centred on the dish?"
+                action={
+                  <TextButton label="Adjust" onPress={outline.startAdjusting} />
+                }
+              />
+            )}
+            <PhotoToolbar
+              editor={editor}
+              marking={marking}
+              onAdjustOutline={outline.startAdjusting}
+              onFindColonies={() =>
+                reading.dish && search.startSearch(photo.image, reading.dish)
+              }
+            />
+          </>
+        )}
+      </View>
+      <DockedPanel>
+        {mode === 'mark' && children}
+        {mode === 'outline' && (
+          <OutlinePanel editor={editor} onDone={outline.stopAdjusting} />
+        )}
+        <SuggestionPanel
+          search={search}
+          markCount={reading.marks.length}
+          onAccept={acceptSuggestions}
+        />
+      </DockedPanel>
+    </>
+  );
+};
