@@ -118,7 +118,10 @@ export default defineConfig(
   },
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: {
+      globals: { ...globals.node, ...globals.jest },
+      parserOptions: { ecmaFeatures: { jsx: true } },
+    },
   },
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
   {
