@@ -2,7 +2,6 @@ import type { Candidate } from '@/domain/detection/candidates';
 import {
   DEFAULT_CANDIDATE_FILTER,
   filterCandidates,
-  MIN_DIAMETER_RANGE_MM,
   SENSITIVITY_RANGE,
 } from '@/domain/detection/filterCandidates';
 import { MIN_PEAK_SCORE } from '@/domain/detection/peaks';

@@ -4,7 +4,7 @@ import type { EdgeField } from './edgeField';
 
 const CELL_SIZE_PX = 3;
 const MIN_EDGE_STRENGTH = 0.2;
-const CENTER_COUNT = 4;
+const CENTER_COUNT = 5;
 const MIN_CENTER_DISTANCE_PX = 5;
 
 export type RadiusRange = { minPx: number; maxPx: number };

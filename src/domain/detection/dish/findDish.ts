@@ -10,6 +10,7 @@ import {
   type Rim,
   type RimFit,
 } from './rimFit';
+import { suppressStraightEdges } from './straightEdges';
 
 /** `findDish` expects a photo scaled to fit these bounds. */
 export const DISH_SEARCH_BOUNDS_PX: Size = { width: 176, height: 176 };
@@ -18,7 +19,7 @@ export const DISH_SEARCH_BOUNDS_PX: Size = { width: 176, height: 176 };
 const MIN_RADIUS_FRACTION = 0.15;
 const MAX_RADIUS_FRACTION = 0.62;
 const RADII_PER_CENTER = 3;
-const MIN_SUPPORT = 0.33;
+const MIN_SUPPORT = 0.3;
 /** Prefers the dish to a round patch of sample or growth within it. */
 const RADIUS_PREFERENCE_EXPONENT = 0.25;
 /** The agar edge, the wall and the lid lie within this ratio of radii. */
@@ -69,7 +70,7 @@ const expandToOuterWall = (field: EdgeField, { rim, support }: RimFit): Rim => {
  * The centre must be on the photo; part of the rim may be outside it.
  */
 export const findDish = (image: RgbaImage): DishOutline | null => {
-  const field = computeEdgeField(image);
+  const field = suppressStraightEdges(computeEdgeField(image));
   const shorterSidePx = Math.min(image.width, image.height);
   const radii = {
     minPx: shorterSidePx * MIN_RADIUS_FRACTION,
