@@ -1,0 +1,96 @@
+"""Augmented batches, drawn from a buffer of tiles that worker processes keep replacing."""
+
+import os
+import threading
+from collections.abc import Iterator
+
+import cv2
+import numpy as np
+import torch
+from torch import Tensor
+from torch.utils.data import DataLoader, IterableDataset
+
+from dataset import TARGET_SIZE_PX, Photo, create_example
+from synthesis.drawing import TILE_SIZE_PX
+
+CHUNK_SIZE = 16
+
+
+class TileStream(IterableDataset):
+    """An endless stream of random tiles."""
+
+    def __init__(self, photos: list[Photo]) -> None:
+        self.photos = photos
+
+    def __iter__(self) -> Iterator[tuple[Tensor, Tensor]]:
+        cv2.setNumThreads(0)
+        rng = np.random.default_rng(torch.initial_seed())
+        while True:
+            pixels, targets = create_example(rng, self.photos)
+            yield torch.from_numpy(pixels), torch.from_numpy(targets)
+
+
+class TileBuffer:
+    """A ring buffer on the training device, which consumes tiles faster than the CPU makes them."""
+
+    def __init__(self, photos: list[Photo], capacity: int, device: torch.device) -> None:
+        pixel_shape = (capacity, TILE_SIZE_PX, TILE_SIZE_PX, 3)
+        target_shape = (capacity, 3, TARGET_SIZE_PX, TARGET_SIZE_PX)
+        self.pixels = torch.empty(pixel_shape, dtype=torch.uint8, device=device)
+        self.targets = torch.empty(target_shape, dtype=torch.float16, device=device)
+        self.tile_count = 0
+        self.lock = threading.Lock()
+        worker_count = max(1, (os.cpu_count() or 1) - 2)
+        is_cuda = device.type == "cuda"
+        self.chunks = iter(
+            DataLoader(TileStream(photos), CHUNK_SIZE, num_workers=worker_count, pin_memory=is_cuda)
+        )
+        self._store_chunk(*next(self.chunks))
+        threading.Thread(target=self._store_remaining_chunks, daemon=True).start()
+
+    def _store_remaining_chunks(self) -> None:
+        for pixels, targets in self.chunks:
+            self._store_chunk(pixels, targets)
+
+    def _store_chunk(self, pixels: Tensor, targets: Tensor) -> None:
+        device = self.pixels.device
+        with self.lock:
+            indices = (self.tile_count + torch.arange(CHUNK_SIZE, device=device)) % len(self.pixels)
+            self.pixels[indices] = pixels.to(device, non_blocking=True)
+            self.targets[indices] = targets.to(device, non_blocking=True)
+            self.tile_count += CHUNK_SIZE
+
+    def sample_batch(self, batch_size: int) -> tuple[Tensor, Tensor]:
+        """Return randomly mirrored 8-bit pixels (NHWC) and their targets (NCHW)."""
+        with self.lock:
+            available_count = min(self.tile_count, len(self.pixels))
+            indices = torch.randint(available_count, (batch_size,), device=self.pixels.device)
+            pixels, targets = self.pixels[indices], self.targets[indices]
+        axes = [axis for axis in (1, 2) if torch.rand(()) < 0.5]
+        pixels, targets = pixels.flip(axes), targets.flip([axis + 1 for axis in axes])
+        if torch.rand(()) < 0.5:
+            pixels, targets = pixels.transpose(1, 2), targets.transpose(2, 3)
+        return pixels.contiguous(), targets.contiguous()
+
+
+def augment_colors(pixels: Tensor) -> Tensor:
+    """Return `pixels` as NCHW images (0 to 1) with random hue, polarity, contrast and exposure."""
+    images = pixels.permute(0, 3, 1, 2).float() / 255
+
+    def sample_uniform(low: float, high: float, channel_count: int = 1) -> Tensor:
+        shape = (len(images), channel_count, 1, 1)
+        return low + (high - low) * torch.rand(shape, device=images.device)
+
+    def sample_condition(probability: float) -> Tensor:
+        return (sample_uniform(0, 1) < probability).float()
+
+    images = images.lerp(images.roll(1, dims=1), sample_condition(0.25) * sample_uniform(0, 1, 3))
+    images = images.lerp(images.flip(1), sample_condition(0.12))
+    gray = images.mean(dim=1, keepdim=True)
+    images = images.lerp(gray, sample_condition(0.5) * sample_uniform(-0.3, 0.5))
+    images = images.lerp(1 - images, sample_condition(0.12))
+    images = images.lerp(
+        sample_uniform(0.2, 0.9, 3), sample_condition(0.25) * sample_uniform(0, 0.45)
+    )
+    images = images.clamp(1e-4, 1) ** sample_uniform(-0.3, 0.3).exp()
+    return (images * sample_uniform(0.7, 1.12) * sample_uniform(0.92, 1.08, 3)).clamp(0, 1)

@@ -1,0 +1,1 @@
+"""Procedural plate images with known colony positions and sizes."""
