@@ -1,6 +1,5 @@
 """Augmented batches, drawn from a buffer of tiles that worker processes keep replacing."""
 
-import os
 import threading
 from collections.abc import Iterator
 
@@ -10,7 +9,7 @@ import torch
 from torch import Tensor
 from torch.utils.data import DataLoader, IterableDataset
 
-from dataset import TARGET_SIZE_PX, Photo, create_example
+from dataset import OUTPUT_STRIDE, TARGET_SIZE_PX, Photo, create_example
 from synthesis.drawing import TILE_SIZE_PX
 
 CHUNK_SIZE = 16
@@ -33,14 +32,15 @@ class TileStream(IterableDataset):
 class TileBuffer:
     """A ring buffer on the training device, which consumes tiles faster than the CPU makes them."""
 
-    def __init__(self, photos: list[Photo], capacity: int, device: torch.device) -> None:
+    def __init__(
+        self, photos: list[Photo], capacity: int, worker_count: int, device: torch.device
+    ) -> None:
         pixel_shape = (capacity, TILE_SIZE_PX, TILE_SIZE_PX, 3)
         target_shape = (capacity, 3, TARGET_SIZE_PX, TARGET_SIZE_PX)
         self.pixels = torch.empty(pixel_shape, dtype=torch.uint8, device=device)
         self.targets = torch.empty(target_shape, dtype=torch.float16, device=device)
         self.tile_count = 0
         self.lock = threading.Lock()
-        worker_count = max(1, (os.cpu_count() or 1) - 2)
         is_cuda = device.type == "cuda"
         self.chunks = iter(
             DataLoader(TileStream(photos), CHUNK_SIZE, num_workers=worker_count, pin_memory=is_cuda)
@@ -60,12 +60,16 @@ class TileBuffer:
             self.targets[indices] = targets.to(device, non_blocking=True)
             self.tile_count += CHUNK_SIZE
 
-    def sample_batch(self, batch_size: int) -> tuple[Tensor, Tensor]:
-        """Return randomly mirrored 8-bit pixels (NHWC) and their targets (NCHW)."""
+    def sample_batch(self, batch_size: int, crop_size_px: int) -> tuple[Tensor, Tensor]:
+        """Return randomly cropped and mirrored 8-bit pixels (NHWC) and their targets (NCHW)."""
+        cell_count = crop_size_px // OUTPUT_STRIDE
+        row, column = torch.randint(TARGET_SIZE_PX - cell_count + 1, (2,)).tolist()
+        top, left = row * OUTPUT_STRIDE, column * OUTPUT_STRIDE
         with self.lock:
             available_count = min(self.tile_count, len(self.pixels))
             indices = torch.randint(available_count, (batch_size,), device=self.pixels.device)
-            pixels, targets = self.pixels[indices], self.targets[indices]
+            pixels = self.pixels[indices, top : top + crop_size_px, left : left + crop_size_px]
+            targets = self.targets[indices, :, row : row + cell_count, column : column + cell_count]
         axes = [axis for axis in (1, 2) if torch.rand(()) < 0.5]
         pixels, targets = pixels.flip(axes), targets.flip([axis + 1 for axis in axes])
         if torch.rand(()) < 0.5:

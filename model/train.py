@@ -46,14 +46,14 @@ def train_model(model: ColonyDetector, tiles: TileBuffer, arguments: argparse.Na
             outputs = model(images)
         return compute_loss(outputs, targets)
 
-    compute_batch_loss(*tiles.sample_batch(arguments.batch_size)).backward()
+    compute_batch_loss(*tiles.sample_batch(arguments.batch_size, arguments.crop_size)).backward()
     start_time = time.monotonic()
     step_count = 0
     while (progress := (time.monotonic() - start_time) / arguments.duration_seconds) < 1:
         schedule = min(progress / WARMUP_FRACTION, 1, (1 - progress) / DECAY_FRACTION)
         optimizer.param_groups[0]["lr"] = arguments.learning_rate * schedule
         optimizer.zero_grad()
-        loss = compute_batch_loss(*tiles.sample_batch(arguments.batch_size))
+        loss = compute_batch_loss(*tiles.sample_batch(arguments.batch_size, arguments.crop_size))
         scaler.scale(loss).backward()
         scaler.step(optimizer)
         scaler.update()
@@ -76,12 +76,14 @@ def main() -> None:
     parser.add_argument("--learning-rate", type=float, default=4e-3)
     parser.add_argument("--batch-size", type=int, default=48)
     parser.add_argument("--buffer-capacity", type=int, default=24_000, help="tiles, 1.2 MB each")
+    parser.add_argument("--crop-size", type=int, default=512, help="pixels, a multiple of 64")
+    parser.add_argument("--worker-count", type=int, default=14, help="processes that make tiles")
     arguments = parser.parse_args()
 
     device = torch.device("cuda" if torch.cuda.is_available() else "cpu")
     torch.backends.cudnn.benchmark = True
     photos = load_training_photos(arguments.data_directory)
-    tiles = TileBuffer(photos, arguments.buffer_capacity, device)
+    tiles = TileBuffer(photos, arguments.buffer_capacity, arguments.worker_count, device)
     model = ColonyDetector().to(device, memory_format=torch.channels_last)
     if arguments.initial_weights:
         model.load_state_dict(torch.load(arguments.initial_weights, map_location=device))
