@@ -1,4 +1,4 @@
-import { type SkCanvas, Skia, TileMode } from '@shopify/react-native-skia';
+import { BlurStyle, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import type { DishOutline, Point, Size } from '@/domain/plate/geometry';
 import { renderImage } from '@/drawing/offscreen';
@@ -41,7 +41,7 @@ const positionColonies = (
     const x = dish.x + distance * Math.cos(angle);
     const y = dish.y + distance * Math.sin(angle);
     const radius =
-      dish.radius * (0.011 + 0.008 * getRandom()) * (isCrowded ? 0.8 : 1);
+      dish.radius * (0.014 + 0.01 * getRandom()) * (isCrowded ? 0.8 : 1);
     const isSeparate = (other: Circle): boolean =>
       Math.hypot(other.x - x, other.y - y) > 0.055 * dish.radius;
     if (isCrowded || colonies.every(isSeparate)) {
@@ -52,20 +52,20 @@ const positionColonies = (
 };
 
 const drawDish = (canvas: SkCanvas, { x, y, radius }: Circle): void => {
-  const agar = Skia.Paint();
-  agar.setShader(
-    Skia.Shader.MakeRadialGradient(
-      { x: x - 0.2 * radius, y: y - 0.2 * radius },
-      1.2 * radius,
-      [Skia.Color('#b07e30'), Skia.Color('#6a4515')],
-      null,
-      TileMode.Clamp,
-    ),
+  const highlight = getPaint('#a2722a').copy();
+  highlight.setMaskFilter(
+    Skia.MaskFilter.MakeBlur(BlurStyle.Normal, 0.16 * radius, true),
   );
   canvas.clear(Skia.Color('#0c0c0e'));
   canvas.drawCircle(x, y, radius, getPaint('#8d8a84'));
   canvas.drawCircle(x, y, 0.985 * radius, getPaint('#5c4a30'));
-  canvas.drawCircle(x, y, 0.965 * radius, agar);
+  canvas.drawCircle(x, y, 0.965 * radius, getPaint('#7a521b'));
+  canvas.drawCircle(
+    x - 0.05 * radius,
+    y - 0.05 * radius,
+    0.58 * radius,
+    highlight,
+  );
 };
 
 const drawColony = (canvas: SkCanvas, { x, y, radius }: Circle): void => {

@@ -50,7 +50,7 @@ export const ManualEntry = ({
             <Icon glyph={Camera} color="textTertiary" size={36} />
           </EmptyDish>
           <AppText color="textSecondary" align="center">
-            Tap the colonies on a photo, or type the count.
+            Count on a photo, or type the count.
           </AppText>
         </View>
       )}

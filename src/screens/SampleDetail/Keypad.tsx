@@ -89,7 +89,10 @@ export const Keypad = ({ onPress }: KeypadProps): ReactNode => {
   );
 
   return (
-    <View style={[styles.keypad, { height: isShort ? 196 : 240 }]}>
+    <View
+      testID="keypad"
+      style={[styles.keypad, { height: isShort ? 196 : 240 }]}
+    >
       <View style={styles.digits}>
         {DIGITS.map(digit => renderDigit(digit, styles.digitTarget))}
         {renderDigit(0, styles.zeroTarget)}

@@ -57,7 +57,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     container: { marginBottom: spacing.sm },
     // Opaque, so that the delete action does not show through a pressed row.
-    foreground: { borderRadius: radius.card, backgroundColor: colors.page },
+    foreground: { backgroundColor: colors.page },
     card: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -52,7 +52,12 @@ const createRangeRequest = (
       { label: `Today (${today.length})`, value: today },
       { label: `Last 7 days (${lastWeek.length})`, value: lastWeek },
       { label: `All listed (${samples.length})`, value: samples },
-    ].filter(({ value }) => value.length > 0),
+    ]
+      .filter(({ value }) => value.length > 0)
+      .map((action, index) => ({
+        ...action,
+        variant: index === 0 ? 'primary' : 'secondary',
+      })),
   };
 };
 
