@@ -1,3 +1,6 @@
+// Tests assert formatted dates.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
