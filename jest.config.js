@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify/react-native-skia',
+  '@litertjs',
   'uuid',
 ];
 

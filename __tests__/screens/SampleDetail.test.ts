@@ -3,7 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   fillField,
-  getButton,
   matchPlate,
   openSettings,
   pressButtons,
