@@ -45,7 +45,13 @@ export default defineConfig({
     timeout: 180_000,
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testMatch: 'e2e/*.spec.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
+      workers: 1,
+      timeout: 900_000,
+    },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',

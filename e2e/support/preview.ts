@@ -121,6 +121,8 @@ export class Preview {
         })),
       });
     }
+    // A moving release is a fling, and Chromium ignores the tap after a fling.
+    await this.page.waitForTimeout(100);
     await this.session.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',
       touchPoints: [],

@@ -3,8 +3,9 @@ import { renderImage } from '@/drawing/offscreen';
 import { importPhoto } from '@/services/photos/importPhoto';
 
 import { generatePlate } from '../../../dev/demo/generatePlate';
+import { setExifOrientation } from '../../../test/exif';
 import { createFakeFileStore } from '../../../test/fakes/fileStore';
-import { decodeImage, setExifOrientation } from '../../../test/images';
+import { decodeImage } from '../../../test/images';
 
 /** A landscape photo with the dish left of the centre. */
 const PHOTO = generatePlate({
