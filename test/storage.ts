@@ -4,6 +4,7 @@ export const listSamples = async sampleRepository => {
   await sampleRepository.list(batch => batches.push(batch));
   return {
     summaries: batches.flatMap(batch => batch.summaries),
+    drafts: batches.flatMap(batch => batch.drafts),
     unreadableIds: batches.flatMap(batch => batch.unreadableIds),
   };
 };

@@ -38,7 +38,7 @@ const blockLoading = ({ keyValueStore }) => {
       resolveKeys = resolve;
     }),
   );
-  return () => act(async () => resolveKeys([]));
+  return () => act(async () => resolveKeys([...keyValueStore.values.keys()]));
 };
 
 describe('the list', () => {

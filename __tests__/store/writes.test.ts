@@ -11,6 +11,7 @@ import { startApp } from '@/store/thunks/startup';
 
 import { buildReading, buildSample } from '../../test/builders/sample';
 import { createFakeServices } from '../../test/fakes/services';
+import { listSamples } from '../../test/storage';
 
 const SAMPLE = buildSample();
 const PHOTO_PATH = createPhotoPath(SAMPLE.id, 'photo');
@@ -31,23 +32,23 @@ describe('a draft with a photo', () => {
   };
 
   it('stays stored when saving its plate fails', async () => {
-    const { dispatch, sampleRepository, draftRepository } = await storeDraft();
+    const { dispatch, sampleRepository } = await storeDraft();
     jest.spyOn(sampleRepository, 'save').mockRejectedValue(new Error('ENOSPC'));
 
     await dispatch(savePlate(DRAFT));
 
-    expect((await draftRepository.list()).drafts).toEqual([DRAFT]);
+    expect((await listSamples(sampleRepository)).drafts).toEqual([DRAFT]);
   });
 
   it('is deleted with its plate, photo included', async () => {
-    const { dispatch, draftRepository, fileStore } = await storeDraft();
+    const { dispatch, sampleRepository, fileStore } = await storeDraft();
 
     await dispatch(
       changeSetup(SAMPLE.id, { ...getSampleSetup(SAMPLE), dilutionCount: 1 }),
     );
 
     expect([
-      (await draftRepository.list()).drafts,
+      (await listSamples(sampleRepository)).drafts,
       await fileStore.list('photos'),
     ]).toEqual([[], []]);
   });

@@ -1,7 +1,10 @@
-/** Returns the base64 of a grey photo with one red dot at `target`. */
+/**
+ * Returns the base64 of a grey photo with one red dot at `target`. Speckles give
+ * it the file size of a real photo.
+ */
 export const createTargetPhoto = async (
   page,
-  { width, height, target, mimeType = 'image/jpeg' },
+  { width, height, target, mimeType = 'image/jpeg', speckleCount = 0 },
 ) => {
   const dataUrl = await page.evaluate(
     options => {
@@ -12,6 +15,15 @@ export const createTargetPhoto = async (
       const context = canvas.getContext('2d');
       context.fillStyle = '#777';
       context.fillRect(0, 0, canvas.width, canvas.height);
+      context.fillStyle = '#999';
+      for (let index = 0; index < options.speckleCount; index++) {
+        context.fillRect(
+          Math.random() * canvas.width,
+          Math.random() * canvas.height,
+          3,
+          3,
+        );
+      }
       context.fillStyle = '#f00';
       context.arc(
         options.target.x * canvas.width,
@@ -23,7 +35,7 @@ export const createTargetPhoto = async (
       context.fill();
       return canvas.toDataURL(options.mimeType);
     },
-    { size: { width, height }, target, mimeType },
+    { size: { width, height }, target, mimeType, speckleCount },
   );
   return dataUrl.split(',')[1];
 };

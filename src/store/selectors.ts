@@ -38,7 +38,7 @@ export const selectOpenSample = (
   state.samples.openSamples.find(({ id }) => id === sampleId);
 
 export const selectDrafts = (state: RootState): Record<string, PlateDraft> =>
-  state.drafts.byPlateId;
+  state.drafts;
 
 export const selectSampleDrafts = (
   state: RootState,
@@ -59,7 +59,8 @@ export const selectPhotoPaths = (
   ].flatMap(({ photoPath }) => photoPath ?? []);
 
 export const selectUnreadableCount = (state: RootState): number =>
-  state.samples.unreadableIds.length + state.drafts.unreadableSampleIds.length;
+  state.samples.unreadableIds.length +
+  state.samples.unreadableDraftOwnerIds.length;
 
 export const selectHasFailedWrite = (state: RootState): boolean =>
   Object.keys(state.writes.failedKeys).length > 0;

@@ -13,7 +13,7 @@ import {
   selectSummaries,
 } from '@/store/selectors';
 import * as thunks from '@/store/thunks/samples';
-import { loadSamples } from '@/store/thunks/startup';
+import { retryLoad } from '@/store/thunks/startup';
 import { retryFailedWrites } from '@/store/thunks/writes';
 
 import { buildSample } from '../builders/sample';
@@ -144,7 +144,7 @@ export const COMMANDS = {
   retryFailures: ({ store }) =>
     store.dispatch(
       store.getState().samples.loadStatus === 'failed'
-        ? loadSamples()
+        ? retryLoad()
         : retryFailedWrites(),
     ),
 };

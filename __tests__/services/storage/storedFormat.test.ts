@@ -25,7 +25,7 @@ describe('version 1', () => {
   );
 
   it('opens the draft whole', async () => {
-    expect((await services.draftRepository.list()).drafts).toEqual(
+    expect((await listSamples(services.sampleRepository)).drafts).toEqual(
       listRecords('draft'),
     );
   });

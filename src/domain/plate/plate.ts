@@ -4,6 +4,8 @@ export const SECTORS = [1, 2, 4, 8] as const;
 export const MAX_RAW_COUNT = 9999;
 /** Keeps the largest stored sample under half of Android's 2 MB row limit. */
 export const MAX_MARK_COUNT = 1500;
+/** Within the texture limit of every phone, at about 25 pixels per mm of agar. */
+export const MAX_PHOTO_SIDE_PX = 3000;
 
 /** The reciprocal of the counted fraction of the plate: 4 is a quarter. */
 export type Sector = (typeof SECTORS)[number];

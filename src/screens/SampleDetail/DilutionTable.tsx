@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -53,6 +54,7 @@ export const DilutionTable = ({
   const styles = useStyles(createStyles);
   const { isNarrow, isStacked, fontScale } = useBreakpoints();
   const drafts = useAppSelector(selectDrafts);
+  const handlePlatePress = useLatestCallback(onPlatePress);
   const [rowHeights, setRowHeights] = useState<Record<string, number>>({});
 
   const getRowTop = (index: number): number =>
@@ -123,7 +125,9 @@ export const DilutionTable = ({
           {plates.map((plate, plateIndex) => (
             <PlateCell
               key={plate.id}
-              position={{ exponent, plateIndex }}
+              plateId={plate.id}
+              exponent={exponent}
+              plateIndex={plateIndex}
               reading={
                 plate.id === keypadEntry?.plateId ? keypadEntry.reading : plate
               }
@@ -131,7 +135,7 @@ export const DilutionTable = ({
               thumbnailPosition={getThumbnailPosition(dilution)}
               isCurrent={plate.id === keypadEntry?.plateId}
               isExcluded={sample.status === 'reported' && !verdict?.isKept}
-              onPress={() => onPlatePress(plate.id)}
+              onPress={handlePlatePress}
             />
           ))}
         </View>

@@ -1,6 +1,6 @@
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -44,7 +44,7 @@ const createStyles = ({ colors, fonts, radius }: Theme) =>
     digitLabel: { fontFamily: fonts.medium, fontSize: 24 },
   });
 
-export const Keypad = ({ onPress }: KeypadProps): ReactNode => {
+export const Keypad = memo(({ onPress }: KeypadProps): ReactNode => {
   const styles = useStyles(createStyles);
   const { isShort, isNarrow } = useBreakpoints();
 
@@ -119,4 +119,4 @@ export const Keypad = ({ onPress }: KeypadProps): ReactNode => {
       </View>
     </View>
   );
-};
+});

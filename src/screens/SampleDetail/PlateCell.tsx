@@ -1,5 +1,5 @@
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
@@ -22,15 +22,15 @@ import type { Theme } from '@/theme/theme';
 /** Where the thumbnail goes, relative to the count. */
 export type ThumbnailPosition = 'beside' | 'above' | 'hidden';
 
-type PlateCellProps = {
-  position: PlatePosition;
+type PlateCellProps = PlatePosition & {
+  plateId: string;
   reading: PlateReading;
   draft?: PlateReading;
   thumbnailPosition: ThumbnailPosition;
   /** The keypad is typing into this cell. */
   isCurrent: boolean;
   isExcluded: boolean;
-  onPress: () => void;
+  onPress: (plateId: string) => void;
 };
 
 const createStyles = ({ colors, radius, size, spacing }: Theme) =>
@@ -62,74 +62,80 @@ const createStyles = ({ colors, radius, size, spacing }: Theme) =>
     },
   });
 
-export const PlateCell = ({
-  position,
-  reading,
-  draft,
-  thumbnailPosition,
-  isCurrent,
-  isExcluded,
-  onPress,
-}: PlateCellProps): ReactNode => {
-  const styles = useStyles(createStyles);
-  const hasThumbnail = thumbnailPosition !== 'hidden';
-  const isInProgress = draft !== undefined && !isCurrent;
-  const note = isInProgress ? 'In progress' : formatSectorNote(reading);
+export const PlateCell = memo(
+  ({
+    plateId,
+    reading,
+    draft,
+    thumbnailPosition,
+    isCurrent,
+    isExcluded,
+    onPress,
+    ...position
+  }: PlateCellProps): ReactNode => {
+    const styles = useStyles(createStyles);
+    const hasThumbnail = thumbnailPosition !== 'hidden';
+    const isInProgress = draft !== undefined && !isCurrent;
+    const note = isInProgress ? 'In progress' : formatSectorNote(reading);
 
-  const renderCount = (): ReactNode => {
-    if (getPlateFlag(reading)) {
-      return <Chip label={formatCellCount(reading)} tone="warning" />;
-    }
-    if (isPlateComplete(reading)) {
-      return (
-        <AppText
-          variant="figure"
-          isTabular
-          color={isExcluded ? 'textTertiary' : 'text'}
-        >
-          {formatCellCount(reading)}
-        </AppText>
-      );
-    }
-    if (isCurrent || isInProgress) {
-      return null;
-    }
-    return hasThumbnail ? (
-      <AppText variant="label" color="accent">
-        Count
-      </AppText>
-    ) : (
-      <AppText color="textTertiary">–</AppText>
-    );
-  };
-
-  return (
-    <Touchable
-      aria-label={`${describePlateName(position)}: ${describePlateCount(reading)}${isInProgress ? ', in progress' : ''}`}
-      aria-selected={isCurrent}
-      onPress={onPress}
-      style={[
-        styles.cell,
-        styles[thumbnailPosition],
-        isCurrent && styles.current,
-      ]}
-    >
-      {hasThumbnail && (
-        <PlateThumbnail plate={draft?.photoPath ? draft : reading} size={40} />
-      )}
-      <View style={[styles.value, hasThumbnail && styles.fill]}>
-        {renderCount()}
-        {note !== '' && (
+    const renderCount = (): ReactNode => {
+      if (getPlateFlag(reading)) {
+        return <Chip label={formatCellCount(reading)} tone="warning" />;
+      }
+      if (isPlateComplete(reading)) {
+        return (
           <AppText
-            variant="caption"
-            align="center"
-            color={isInProgress ? 'warning' : 'textTertiary'}
+            variant="figure"
+            isTabular
+            color={isExcluded ? 'textTertiary' : 'text'}
           >
-            {note}
+            {formatCellCount(reading)}
           </AppText>
+        );
+      }
+      if (isCurrent || isInProgress) {
+        return null;
+      }
+      return hasThumbnail ? (
+        <AppText variant="label" color="accent">
+          Count
+        </AppText>
+      ) : (
+        <AppText color="textTertiary">–</AppText>
+      );
+    };
+
+    return (
+      <Touchable
+        aria-label={`${describePlateName(position)}: ${describePlateCount(reading)}${isInProgress ? ', in progress' : ''}`}
+        aria-selected={isCurrent}
+        onPress={() => onPress(plateId)}
+        style={[
+          styles.cell,
+          styles[thumbnailPosition],
+          isCurrent && styles.current,
+        ]}
+      >
+        {hasThumbnail && (
+          <PlateThumbnail
+            plate={draft?.photoPath ? draft : reading}
+            size={40}
+          />
         )}
-      </View>
-      {isCurrent && <View style={styles.caret} />}
-    </Touchable>
-  );
-};
+        <View style={[styles.value, hasThumbnail && styles.fill]}>
+          {renderCount()}
+          {note !== '' && (
+            <AppText
+              variant="caption"
+              align="center"
+              color={isInProgress ? 'warning' : 'textTertiary'}
+            >
+              {note}
+            </AppText>
+          )}
+        </View>
+        {isCurrent && <View style={styles.caret} />}
+      </Touchable>
+    );
+  },
+);

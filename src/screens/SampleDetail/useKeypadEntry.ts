@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   getPlateReading,
@@ -139,6 +140,8 @@ export const useKeypadEntry = (
     }
   };
 
+  const handleKey = useLatestCallback((key: KeypadKey) => void pressKey(key));
+
   const handleRemoval = useEffectEvent(() => moveToPlate());
   useEffect(
     () => navigation.addListener('beforeRemove', () => handleRemoval()),
@@ -150,6 +153,6 @@ export const useKeypadEntry = (
     openKeypad: () => moveToPlate(firstPlateId),
     closeKeypad: () => moveToPlate(),
     selectPlate: moveToPlate,
-    pressKey: key => void pressKey(key),
+    pressKey: handleKey,
   };
 };

@@ -6,7 +6,7 @@ import { UnreadableSettingsNotice } from '@/components/UnreadableSettingsNotice'
 import { useTheme } from '@/hooks/useTheme';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSummaries, selectUnreadableCount } from '@/store/selectors';
-import { loadSamples } from '@/store/thunks/startup';
+import { retryLoad } from '@/store/thunks/startup';
 import { formatQuantity } from '@/utils/text';
 
 export const ListNotices = (): ReactNode => {
@@ -27,7 +27,7 @@ export const ListNotices = (): ReactNode => {
           message="Couldn't load your earlier samples."
           action={{
             label: 'Load again',
-            onPress: () => void dispatch(loadSamples()),
+            onPress: () => void dispatch(retryLoad()),
           }}
         />
       )}

@@ -9,7 +9,7 @@ import { Row } from '@/components/layout';
 import { StateMessage } from '@/components/StateMessage';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { loadSamples } from '@/store/thunks/startup';
+import { retryLoad } from '@/store/thunks/startup';
 
 import { SkeletonRows } from './SkeletonRows';
 
@@ -51,10 +51,7 @@ export const ListPlaceholder = ({
         title="Couldn't load your samples"
         message="Nothing has been changed or deleted."
       >
-        <Button
-          label="Try again"
-          onPress={() => void dispatch(loadSamples())}
-        />
+        <Button label="Try again" onPress={() => void dispatch(retryLoad())} />
       </StateMessage>
     );
   }

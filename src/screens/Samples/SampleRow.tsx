@@ -75,76 +75,78 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
     },
   });
 
-const SampleRowContent = ({ sample }: { sample: SampleSummary }): ReactNode => {
-  const styles = useStyles(createStyles);
-  const { isStacked, isNarrow } = useBreakpoints();
-  const navigation = useStackNavigation();
-  const dispatch = useAppDispatch();
-  const confirmDeletion = useConfirmDeletion(sample);
-  const swipeable = useRef<SwipeableMethods>(null);
-  const plate = findRepresentativePlate(sample);
-  const subtitle = joinWithDots(
-    sample.testName,
-    formatShortDate(sample.createdAt),
-  );
+export const SampleRow = memo(
+  ({ sample }: { sample: SampleSummary }): ReactNode => {
+    const styles = useStyles(createStyles);
+    const { isStacked, isNarrow } = useBreakpoints();
+    const navigation = useStackNavigation();
+    const dispatch = useAppDispatch();
+    const confirmDeletion = useConfirmDeletion(sample);
+    const swipeable = useRef<SwipeableMethods>(null);
+    const plate = findRepresentativePlate(sample);
+    const subtitle = joinWithDots(
+      sample.testName,
+      formatShortDate(sample.createdAt),
+    );
 
-  const requestDeletion = async (): Promise<void> => {
-    swipeable.current?.close();
-    if (await confirmDeletion()) {
-      await dispatch(deleteSample(sample.id));
-    }
-  };
+    const requestDeletion = async (): Promise<void> => {
+      swipeable.current?.close();
+      if (await confirmDeletion()) {
+        await dispatch(deleteSample(sample.id));
+      }
+    };
 
-  const renderDeleteAction = (): ReactNode => (
-    // Screen readers use the row's accessibility action instead.
-    <Touchable
-      aria-hidden
-      onPress={() => void requestDeletion()}
-      style={styles.deleteAction}
-    >
-      <Icon glyph={Trash} color="textOnFill" />
-      <AppText variant="label" color="textOnFill">
-        Delete
-      </AppText>
-    </Touchable>
-  );
-
-  return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderDeleteAction}
-      containerStyle={styles.container}
-      childrenContainerStyle={styles.foreground}
-    >
+    const renderDeleteAction = (): ReactNode => (
+      // Screen readers use the row's accessibility action instead.
       <Touchable
-        aria-label={describeSample(sample, subtitle)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => void requestDeletion()}
-        onPress={() =>
-          navigation.navigate('SampleDetail', { sampleId: sample.id })
-        }
+        aria-hidden
+        onPress={() => void requestDeletion()}
+        style={styles.deleteAction}
       >
-        <Card style={styles.card}>
-          {plate && <PlateThumbnail plate={plate} size={isNarrow ? 36 : 44} />}
-          <Fill>
-            <AppText variant="emphasis" numberOfLines={3}>
-              {sample.name}
-            </AppText>
-            <AppText variant="caption" color="textTertiary">
-              {subtitle}
-            </AppText>
-            {isStacked && <SampleRowResult sample={sample} />}
-          </Fill>
-          {!isStacked && (
-            <View style={styles.trailing}>
-              <SampleRowResult sample={sample} />
-            </View>
-          )}
-        </Card>
+        <Icon glyph={Trash} color="textOnFill" />
+        <AppText variant="label" color="textOnFill">
+          Delete
+        </AppText>
       </Touchable>
-    </Swipeable>
-  );
-};
+    );
 
-export const SampleRow = memo(SampleRowContent);
+    return (
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        renderRightActions={renderDeleteAction}
+        containerStyle={styles.container}
+        childrenContainerStyle={styles.foreground}
+      >
+        <Touchable
+          aria-label={describeSample(sample, subtitle)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => void requestDeletion()}
+          onPress={() =>
+            navigation.navigate('SampleDetail', { sampleId: sample.id })
+          }
+        >
+          <Card style={styles.card}>
+            {plate && (
+              <PlateThumbnail plate={plate} size={isNarrow ? 36 : 44} />
+            )}
+            <Fill>
+              <AppText variant="emphasis" numberOfLines={3}>
+                {sample.name}
+              </AppText>
+              <AppText variant="caption" color="textTertiary">
+                {subtitle}
+              </AppText>
+              {isStacked && <SampleRowResult sample={sample} />}
+            </Fill>
+            {!isStacked && (
+              <View style={styles.trailing}>
+                <SampleRowResult sample={sample} />
+              </View>
+            )}
+          </Card>
+        </Touchable>
+      </Swipeable>
+    );
+  },
+);

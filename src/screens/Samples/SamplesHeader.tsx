@@ -14,6 +14,7 @@ import { formatQuantity, joinWithDots } from '@/utils/text';
 
 import { SearchControls } from './SearchControls';
 import { useCsvExport } from './useCsvExport';
+import { useFocusedSelector } from './useFocusedSelector';
 import type { SampleSearch } from './useSampleSearch';
 
 const formatTotals = (samples: SampleSummary[]): string => {
@@ -33,7 +34,7 @@ export const SamplesHeader = ({
 }): ReactNode => {
   const { spacing } = useTheme();
   const navigation = useStackNavigation();
-  const samples = useAppSelector(selectSummaries);
+  const samples = useFocusedSelector(selectSummaries);
   const loadStatus = useAppSelector(state => state.samples.loadStatus);
   const loadProgress = useAppSelector(state => state.samples.loadProgress);
   const csvExport = useCsvExport(search);

@@ -1,12 +1,13 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import {
   type DaySection,
   type SampleFilter,
   searchSamples,
 } from '@/domain/sample/search';
-import { useAppSelector } from '@/store/hooks';
 import { selectSampleIndex } from '@/store/selectors';
+
+import { useFocusedSelector } from './useFocusedSelector';
 
 export type SampleSearch = {
   query: string;
@@ -18,7 +19,7 @@ export type SampleSearch = {
 };
 
 export const useSampleSearch = (): SampleSearch => {
-  const index = useAppSelector(selectSampleIndex);
+  const index = useFocusedSelector(selectSampleIndex);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<SampleFilter>('all');
   const deferredQuery = useDeferredValue(query);
@@ -27,10 +28,10 @@ export const useSampleSearch = (): SampleSearch => {
     [index, deferredQuery, filter],
   );
 
-  const clearSearch = (): void => {
+  const clearSearch = useCallback(() => {
     setQuery('');
     setFilter('all');
-  };
+  }, []);
 
   return { query, filter, sections, setQuery, setFilter, clearSearch };
 };

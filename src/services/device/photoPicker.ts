@@ -8,6 +8,7 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
 
+import { MAX_PHOTO_SIDE_PX } from '@/domain/plate/plate';
 import type { PhotoPicker, PickResult } from '@/services/types';
 
 import { removeIfPresent } from './fileSystem';
@@ -15,8 +16,8 @@ import { removeIfPresent } from './fileSystem';
 /** These make the picker convert HEIC and drop GPS data as it re-encodes. */
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: 3000,
-  maxHeight: 3000,
+  maxWidth: MAX_PHOTO_SIDE_PX,
+  maxHeight: MAX_PHOTO_SIDE_PX,
   quality: 0.9,
   assetRepresentationMode: 'compatible',
 };

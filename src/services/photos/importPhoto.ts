@@ -8,6 +8,7 @@ import {
   type Size,
 } from '@/domain/plate/geometry';
 import { createPhotoPath, getThumbnailPath } from '@/domain/plate/photoPaths';
+import { MAX_PHOTO_SIDE_PX } from '@/domain/plate/plate';
 import type { PlatePhoto } from '@/domain/plate/readingEdits';
 import {
   drawScaledImage,
@@ -20,9 +21,7 @@ import type { FileStore } from '@/services/types';
 import { loadPhoto } from './loadPhoto';
 import { removePhotoFiles } from './removePhotoFiles';
 
-/** The largest texture that every phone's GPU accepts. */
-const MAX_SIDE_PX = 4096;
-const REDUCED_BOUNDS_PX = { width: 3000, height: 3000 };
+const MAX_SIZE_PX = { width: MAX_PHOTO_SIDE_PX, height: MAX_PHOTO_SIDE_PX };
 const THUMBNAIL_SIDE_PX = 144;
 
 export type ImportResult =
@@ -49,10 +48,10 @@ const shrinkOversizedPhoto = async (
   image: SkImage,
 ): Promise<Size> => {
   const size = { width: image.width(), height: image.height() };
-  if (Math.max(size.width, size.height) <= MAX_SIDE_PX) {
+  if (Math.max(size.width, size.height) <= MAX_PHOTO_SIDE_PX) {
     return size;
   }
-  const target = { x: 0, y: 0, ...fitSize(size, REDUCED_BOUNDS_PX) };
+  const target = { x: 0, y: 0, ...fitSize(size, MAX_SIZE_PX) };
   const { base64, ...reducedSize } = renderImage(target, 'jpeg', canvas =>
     drawScaledImage(canvas, image, target),
   );

@@ -1,5 +1,3 @@
-import type { KeyValueStore } from './types';
-
 export const SETTINGS_KEY = 'tenfold:settings';
 export const SAMPLE_KEY_PREFIX = 'tenfold:sample:';
 export const DRAFT_KEY_PREFIX = 'tenfold:draft:';
@@ -17,8 +15,5 @@ export const getDraftKey = (sampleId: string, plateId: string): string =>
 export const getSampleIdOfKey = (key: string): string =>
   key.split(':')[2] ?? '';
 
-export const listKeys = async (
-  store: KeyValueStore,
-  prefix: string,
-): Promise<string[]> =>
-  (await store.getAllKeys()).filter(key => key.startsWith(prefix));
+export const filterKeys = (keys: string[], prefix: string): string[] =>
+  keys.filter(key => key.startsWith(prefix));

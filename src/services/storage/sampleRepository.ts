@@ -3,14 +3,16 @@ import { splitIntoBatches } from '@/utils/batches';
 import { createKeyedQueue } from '@/utils/keyedQueue';
 
 import {
+  DRAFT_KEY_PREFIX,
+  filterKeys,
+  getDraftKey,
   getDraftKeyPrefix,
   getSampleIdOfKey,
   getSampleKey,
-  listKeys,
   SAMPLE_KEY_PREFIX,
 } from './keys';
 import { parseRecord, readValues, serializeRecord } from './records';
-import { sampleSchema } from './schemas';
+import { draftSchema, sampleSchema } from './schemas';
 import type { KeyValueStore, Repository, SampleBatch } from './types';
 
 /** Small enough that parsing one batch does not delay a tap noticeably. */
@@ -24,21 +26,49 @@ const parseSample = (
   return sample?.id === sampleId ? sample : null;
 };
 
+const addSample = (
+  batch: SampleBatch,
+  key: string,
+  json?: string | null,
+): void => {
+  const sampleId = getSampleIdOfKey(key);
+  const sample = parseSample(sampleId, json);
+  if (sample) {
+    batch.summaries.push(summarizeSample(sample));
+  } else {
+    batch.unreadableIds.push(sampleId);
+  }
+};
+
+const addDraft = (
+  batch: SampleBatch,
+  key: string,
+  json?: string | null,
+): void => {
+  const draft = parseRecord(draftSchema, json);
+  if (draft && getDraftKey(draft.sampleId, draft.plateId) === key) {
+    batch.drafts.push(draft);
+  } else {
+    batch.unreadableDraftOwnerIds.push(getSampleIdOfKey(key));
+  }
+};
+
 const readBatch = async (
   store: KeyValueStore,
   keys: string[],
   progress: number,
 ): Promise<SampleBatch> => {
   const values = await readValues(store, keys);
-  const batch: SampleBatch = { summaries: [], unreadableIds: [], progress };
+  const batch: SampleBatch = {
+    summaries: [],
+    unreadableIds: [],
+    drafts: [],
+    unreadableDraftOwnerIds: [],
+    progress,
+  };
   for (const key of keys) {
-    const sampleId = getSampleIdOfKey(key);
-    const sample = parseSample(sampleId, values[key]);
-    if (sample) {
-      batch.summaries.push(summarizeSample(sample));
-    } else {
-      batch.unreadableIds.push(sampleId);
-    }
+    const addRecord = key.startsWith(DRAFT_KEY_PREFIX) ? addDraft : addSample;
+    addRecord(batch, key, values[key]);
   }
   return batch;
 };
@@ -49,8 +79,14 @@ export const createSampleRepository = (store: KeyValueStore): Repository => {
 
   return {
     list: async onBatch => {
-      const keys = (await listKeys(store, SAMPLE_KEY_PREFIX)).sort().reverse();
-      const batches = splitIntoBatches(keys, BATCH_SIZE);
+      const keys = await store.getAllKeys();
+      const batches = splitIntoBatches(
+        [
+          ...filterKeys(keys, DRAFT_KEY_PREFIX),
+          ...filterKeys(keys, SAMPLE_KEY_PREFIX).sort().reverse(),
+        ],
+        BATCH_SIZE,
+      );
       for (const [index, batchKeys] of batches.entries()) {
         onBatch(
           await readBatch(store, batchKeys, (index + 1) / batches.length),
@@ -73,7 +109,10 @@ export const createSampleRepository = (store: KeyValueStore): Repository => {
     delete: sampleId =>
       enqueue(sampleId, async () => {
         deletedIds.add(sampleId);
-        const draftKeys = await listKeys(store, getDraftKeyPrefix(sampleId));
+        const draftKeys = filterKeys(
+          await store.getAllKeys(),
+          getDraftKeyPrefix(sampleId),
+        );
         await store.removeMany([getSampleKey(sampleId), ...draftKeys]);
       }),
   };

@@ -15,13 +15,19 @@ export type SampleBatch = {
   summaries: SampleSummary[];
   /** Samples whose record is corrupt, newer than this app, or failed to read. */
   unreadableIds: string[];
+  drafts: PlateDraft[];
+  /** The sample of each unreadable draft. */
+  unreadableDraftOwnerIds: string[];
   /** The fraction of all records read so far. */
   progress: number;
 };
 
 /** Calls for one sample take effect in the order that they are made. */
 export type Repository = {
-  /** Reads every sample, newest first. Rejects only before the first batch. */
+  /**
+   * Reads every draft, so that no plate can open without its own, and then every
+   * sample, newest first. Rejects only before the first batch.
+   */
   list: (onBatch: (batch: SampleBatch) => void) => Promise<void>;
   /** Resolves to null when the record is missing or unreadable. */
   get: (sampleId: string) => Promise<Sample | null>;
@@ -31,14 +37,7 @@ export type Repository = {
   delete: (sampleId: string) => Promise<void>;
 };
 
-export type DraftList = {
-  drafts: PlateDraft[];
-  /** The owner of each unreadable draft. */
-  unreadableSampleIds: string[];
-};
-
 export type DraftRepository = {
-  list: () => Promise<DraftList>;
   save: (draft: PlateDraft) => Promise<void>;
   delete: (sampleId: string, plateId: string) => Promise<void>;
 };

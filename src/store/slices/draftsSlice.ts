@@ -1,39 +1,31 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import type { PlateDraft } from '@/domain/plate/plate';
-import type { DraftList } from '@/services/storage/types';
 
 import { changeApplied } from './changeApplied';
+import { batchLoaded } from './samplesSlice';
 
-type DraftsState = {
-  byPlateId: Record<string, PlateDraft>;
-  unreadableSampleIds: string[];
-};
-
-const initialState: DraftsState = { byPlateId: {}, unreadableSampleIds: [] };
+/** By plate id. */
+const initialState: Record<string, PlateDraft> = {};
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
-  reducers: {
-    draftsLoaded: (state, { payload }: PayloadAction<DraftList>) => {
-      for (const draft of payload.drafts) {
-        state.byPlateId[draft.plateId] = draft;
-      }
-      state.unreadableSampleIds = payload.unreadableSampleIds;
-    },
-  },
+  reducers: {},
   extraReducers: builder => {
+    builder.addCase(batchLoaded, (state, { payload }) => {
+      for (const draft of payload.drafts) {
+        state[draft.plateId] = draft;
+      }
+    });
     builder.addCase(changeApplied, (state, { payload }) => {
       for (const [plateId, draft] of Object.entries(payload.drafts ?? {})) {
         if (draft) {
-          state.byPlateId[plateId] = draft;
+          state[plateId] = draft;
         } else {
-          delete state.byPlateId[plateId];
+          delete state[plateId];
         }
       }
     });
   },
 });
-
-export const { draftsLoaded } = draftsSlice.actions;

@@ -20,6 +20,7 @@ type SamplesState = {
   /** Newest first. */
   summaries: SampleSummary[];
   unreadableIds: string[];
+  unreadableDraftOwnerIds: string[];
   /** Samples held with their marks, most recently used first. */
   openSamples: Sample[];
   /**
@@ -34,6 +35,7 @@ const initialState: SamplesState = {
   loadProgress: 0,
   summaries: [],
   unreadableIds: [],
+  unreadableDraftOwnerIds: [],
   openSamples: [],
   activeIds: {},
 };
@@ -65,16 +67,13 @@ export const samplesSlice = createSlice({
   name: 'samples',
   initialState,
   reducers: {
-    loadStarted: state => {
+    loadRestarted: state => {
       state.loadStatus = 'loading';
-      state.loadProgress = 0;
-      state.unreadableIds = [];
     },
     batchLoaded: (state, { payload }: PayloadAction<SampleBatch>) => {
-      state.summaries.push(
-        ...payload.summaries.filter(({ id }) => !state.activeIds[id]),
-      );
+      state.summaries.push(...payload.summaries);
       state.unreadableIds.push(...payload.unreadableIds);
+      state.unreadableDraftOwnerIds.push(...payload.unreadableDraftOwnerIds);
       state.loadProgress = payload.progress;
     },
     loadFinished: state => {
@@ -103,7 +102,7 @@ export const samplesSlice = createSlice({
 });
 
 export const {
-  loadStarted,
+  loadRestarted,
   batchLoaded,
   loadFinished,
   loadFailed,

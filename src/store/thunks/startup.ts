@@ -3,14 +3,14 @@ import {
   listPhotoFiles,
   PHOTO_DIRECTORY,
 } from '@/domain/plate/photoPaths';
+import type { SampleBatch } from '@/services/storage/types';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { selectPhotoPaths } from '@/store/selectors';
-import { draftsLoaded } from '@/store/slices/draftsSlice';
 import {
   batchLoaded,
   loadFailed,
   loadFinished,
-  loadStarted,
+  loadRestarted,
 } from '@/store/slices/samplesSlice';
 
 import { loadSettings } from './settings';
@@ -20,7 +20,7 @@ const findOrphanedFiles = (state: RootState, paths: string[]): string[] => {
   const { summaries, unreadableIds, activeIds } = state.samples;
   const protectedIds = new Set([
     ...unreadableIds,
-    ...state.drafts.unreadableSampleIds,
+    ...state.samples.unreadableDraftOwnerIds,
     ...Object.keys(activeIds),
   ]);
   const usedPaths = new Set(
@@ -43,23 +43,37 @@ const removeOrphanedFiles =
     );
   };
 
-/** Loads the drafts first, so that no plate can open without its draft. */
+const omitActiveSamples = (
+  batch: SampleBatch,
+  { samples: { activeIds } }: RootState,
+): SampleBatch => ({
+  ...batch,
+  summaries: batch.summaries.filter(({ id }) => !activeIds[id]),
+  drafts: batch.drafts.filter(({ sampleId }) => !activeIds[sampleId]),
+});
+
 export const loadSamples =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { draftRepository, sampleRepository }) => {
-    dispatch(loadStarted());
+  async (dispatch, getState, { sampleRepository }) => {
     try {
-      const list = await draftRepository.list();
-      const { activeIds } = getState().samples;
-      const drafts = list.drafts.filter(({ sampleId }) => !activeIds[sampleId]);
-      dispatch(draftsLoaded({ ...list, drafts }));
-      await sampleRepository.list(batch => dispatch(batchLoaded(batch)));
+      await sampleRepository.list(batch =>
+        dispatch(batchLoaded(omitActiveSamples(batch, getState()))),
+      );
     } catch {
       dispatch(loadFailed());
       return;
     }
     dispatch(loadFinished());
     await dispatch(removeOrphanedFiles());
+  };
+
+/** Does nothing unless the last load failed, so a double tap loads once. */
+export const retryLoad =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    if (getState().samples.loadStatus === 'failed') {
+      dispatch(loadRestarted());
+      await dispatch(loadSamples());
+    }
   };
 
 /** Loads every record, and removes the temporary files of earlier launches. */
