@@ -35,7 +35,7 @@ it('recounts when the sector rotates', () => {
 
 it('recounts when the outline moves', () => {
   expect(adjustDish(QUARTER_READING, () => ({ x: 0.2, y: 0.8 })).rawCount).toBe(
-    40,
+    30,
   );
 });
 

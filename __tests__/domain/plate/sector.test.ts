@@ -14,8 +14,14 @@ it('measures angles in pixels on a photo that is not square', () => {
   expect(isInSector({ x: 0.6, y: 0.35 }, reading)).toBe(false);
 });
 
+it('excludes a point beyond the dish outline', () => {
+  expect(
+    isInSector({ x: 0.9, y: 0.1 }, buildMarkedReading([], { sector: 4 })),
+  ).toBe(false);
+});
+
 it('puts each point in exactly one of the sectors that tile the dish', () => {
-  const fraction = fc.nat(20).map(step => step / 20);
+  const fraction = fc.integer({ min: 5, max: 15 }).map(step => step / 20);
   const property = fc.property(
     fraction,
     fraction,

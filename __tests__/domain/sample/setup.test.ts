@@ -24,6 +24,7 @@ describe('validateSetupFields', () => {
   it.each([
     [{ name: '   ' }, 'name'],
     [{ name: 'x'.repeat(81) }, 'name'],
+    [{ note: 'x\n'.repeat(21) }, 'note'],
     [{ volumeMl: '0' }, 'volumeMl'],
     [{ volumeMl: '10.1' }, 'volumeMl'],
     [{ volumeMl: '0.1234' }, 'volumeMl'],

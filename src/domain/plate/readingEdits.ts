@@ -68,6 +68,11 @@ export const setWholePlateCount = (
 export const hasTypedCount = (reading: PlateReading): boolean =>
   reading.countMethod === 'typed' && reading.rawCount !== null;
 
+/** True for any mark, and for a zero that was confirmed on the photo. */
+export const hasMarkedCount = (reading: PlateReading): boolean =>
+  reading.countMethod === 'marked' &&
+  (reading.marks.length > 0 || reading.rawCount === 0);
+
 const appendMarks = (reading: PlateReading, points: Point[]): PlateReading =>
   recountMarks({
     ...reading,

@@ -1,16 +1,19 @@
-import type { Point } from './geometry';
+import { getDistance, type Point } from './geometry';
 import type { ColonyMark, PlateReading } from './plate';
 
 const FULL_TURN_DEGREES = 360;
 
 /**
- * Tests the angle only, so an outline drawn slightly too small does not drop
- * the colonies at the rim. A sector includes its first edge but not its last.
+ * A whole plate includes every point. A sector ends at the dish outline, and
+ * includes its first edge but not its last.
  */
 export const isInSector = (point: Point, reading: PlateReading): boolean => {
   const { sector, dish, photoSize, sectorRotationDegrees } = reading;
   if (sector === 1 || !dish || !photoSize) {
     return true;
+  }
+  if (getDistance(dish, point, photoSize) > dish.radius * photoSize.width) {
+    return false;
   }
   const radians = Math.atan2(
     (point.x - dish.x) * photoSize.width,

@@ -18,6 +18,8 @@ import {
 const MAX_NAME_LENGTH = 80;
 const MAX_TEST_NAME_LENGTH = 60;
 const MAX_NOTE_LENGTH = 1000;
+/** Bounds the height of the report card. */
+const MAX_NOTE_LINE_COUNT = 20;
 const VOLUME_RANGE_MESSAGE = `Enter a volume from ${MIN_VOLUME_ML} to ${MAX_VOLUME_ML} mL.`;
 
 /** A setup as typed. */
@@ -44,7 +46,10 @@ const setupFieldsSchema = z
       'Enter a name for the sample.',
     ),
     testName: limitLength(lineSchema, MAX_TEST_NAME_LENGTH),
-    note: limitLength(z.string().trim(), MAX_NOTE_LENGTH),
+    note: limitLength(z.string().trim(), MAX_NOTE_LENGTH).refine(
+      note => note.split('\n').length <= MAX_NOTE_LINE_COUNT,
+      `Use at most ${MAX_NOTE_LINE_COUNT} lines.`,
+    ),
     unit: z.enum(UNITS),
     volumeMl: z.string().transform(parseDecimal).pipe(volumeSchema),
     firstExponent: z.int(),

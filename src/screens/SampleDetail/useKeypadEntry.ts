@@ -10,7 +10,10 @@ import {
   type PlateReading,
   setPlateFlag,
 } from '@/domain/plate/plate';
-import { setWholePlateCount } from '@/domain/plate/readingEdits';
+import {
+  hasMarkedCount,
+  setWholePlateCount,
+} from '@/domain/plate/readingEdits';
 import {
   findNextPlate,
   getPlate,
@@ -128,7 +131,7 @@ export const useKeypadEntry = (
     }
     const { sampleId, plateId } = current;
     if (key !== 'next') {
-      if (current.reading.marks.length > 0 && !(await confirmReplacement())) {
+      if (hasMarkedCount(current.reading) && !(await confirmReplacement())) {
         return;
       }
       const reading = applyKey(current, key);
