@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { getMaxFontScale, lightTheme } from '@/theme/theme';
 
+import { getContrastRatio, MIN_CONTRAST_RATIO } from '../../test/contrast';
 import { test as previewTest } from '../support/preview';
 
 const ANIMATION_END_MS = 500;
@@ -19,6 +22,29 @@ const createFontScaleCss = fontScale =>
     .concat(`input, textarea { font-size: ${16 * fontScale}px !important; }`)
     .join('\n');
 
+/** Lists each enabled text of the page with its colour and its background. */
+const listTextColors = () => {
+  const readChannels = (element, property) =>
+    getComputedStyle(element)
+      [property].match(/[\d.]+/g)
+      .map(Number);
+  const findBackground = element => {
+    const channels = readChannels(element, 'backgroundColor');
+    return channels.length === 3
+      ? channels
+      : findBackground(element.parentElement);
+  };
+  return [
+    ...document.querySelectorAll('#app [dir=auto]:not([aria-disabled] *)'),
+  ]
+    .filter(element => element.checkVisibility())
+    .map(element => ({
+      text: element.textContent,
+      colors: [readChannels(element, 'color'), findBackground(element)],
+    }));
+};
+
+/** `captureScreen` also fails on any text with too little contrast. */
 export const test = previewTest.extend({
   captureScreen: async ({ page, fontScale }, runTest, { project }) => {
     const outputDirectory = project.name.replace('-', '/');
@@ -28,6 +54,14 @@ export const test = previewTest.extend({
       }
       await page.waitForTimeout(ANIMATION_END_MS);
       await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+
+      const texts = await page.evaluate(listTextColors);
+      expect(texts).not.toEqual([]);
+      expect(
+        texts.filter(
+          ({ colors }) => getContrastRatio(...colors) < MIN_CONTRAST_RATIO,
+        ),
+      ).toEqual([]);
     });
   },
 });

@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { AppText } from './AppText';
@@ -13,6 +15,8 @@ type ScreenHeaderProps = {
   action?: ReactNode;
 };
 
+const styles = StyleSheet.create({ narrow: { columnGap: 8 } });
+
 /** The header of a stacked screen. */
 export const ScreenHeader = ({
   title,
@@ -20,19 +24,28 @@ export const ScreenHeader = ({
   action,
 }: ScreenHeaderProps): ReactNode => {
   const navigation = useStackNavigation();
+  const { isNarrow } = useBreakpoints();
   return (
-    <Row>
+    <Row style={isNarrow && styles.narrow}>
       <IconButton
         label="Back"
         icon={ChevronLeft}
         onPress={() => navigation.goBack()}
       />
       <Fill>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'emphasis' : 'heading'}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant={isNarrow ? 'caption' : 'label'}
+            color="textSecondary"
+            numberOfLines={2}
+          >
             {subtitle}
           </AppText>
         ) : null}

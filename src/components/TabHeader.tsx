@@ -22,14 +22,16 @@ export const TabHeader = ({
   subtitle,
   action,
 }: TabHeaderProps): ReactNode => {
-  const { isStacked } = useBreakpoints();
+  const { isNarrow, isStacked } = useBreakpoints();
   return (
     <View style={[styles.header, !isStacked && styles.row]}>
       <View style={styles.titles}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText color="textSecondary">{subtitle}</AppText>
+        <AppText variant={isNarrow ? 'caption' : 'body'} color="textSecondary">
+          {subtitle}
+        </AppText>
       </View>
       {action}
     </View>

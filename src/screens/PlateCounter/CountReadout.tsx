@@ -12,6 +12,7 @@ import {
 } from '@/domain/plate/plate';
 import { describePlateCount } from '@/domain/plate/plateText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 type CountReadoutProps = { reading: PlateReading; limits: Limits };
 
@@ -28,11 +29,16 @@ const RangeChip = ({
   count: number;
   limits: Limits;
 }): ReactNode => {
+  // A chip that wrapped would resize the photo in the middle of a count.
+  const { isNarrow, isStacked } = useBreakpoints();
+  if (isStacked) {
+    return null;
+  }
   if (count > limits.upper) {
-    return <Chip label="Over range" tone="warning" />;
+    return <Chip label={isNarrow ? 'Over' : 'Over range'} tone="warning" />;
   }
   return count < limits.lower ? (
-    <Chip label="Below range" tone="neutral" />
+    <Chip label={isNarrow ? 'Below' : 'Below range'} tone="neutral" />
   ) : (
     <Chip label="In range" tone="accent" />
   );

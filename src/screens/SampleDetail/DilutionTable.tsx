@@ -1,21 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { describePowerOfTen, formatPowerOfTen } from '@/domain/notation';
+import { describePowerOfTen } from '@/domain/notation';
 import type { PlateDraft } from '@/domain/plate/plate';
-import type { Dilution, Sample } from '@/domain/sample/sample';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useStyles } from '@/hooks/useTheme';
-import { useAppSelector } from '@/store/hooks';
-import { selectDrafts } from '@/store/selectors';
-import type { Theme } from '@/theme/theme';
+import type { Sample } from '@/domain/sample/sample';
 import { sumValues } from '@/utils/math';
 
 import { Bracket } from './Bracket';
-import { PlateCell, type ThumbnailPosition } from './PlateCell';
+import { DilutionRow } from './DilutionRow';
 
 /** Used until a row has been measured. */
 const DEFAULT_ROW_HEIGHT_DP = 75;
@@ -28,21 +22,9 @@ type DilutionTableProps = {
   onCurrentRowMove: (centerY: number) => void;
 };
 
-const createStyles = ({ colors, spacing }: Theme) =>
-  StyleSheet.create({
-    table: { gap: 0, padding: 0, overflow: 'hidden' },
-    row: {
-      gap: spacing.xs,
-      padding: 10,
-      paddingLeft: 26,
-      borderColor: colors.hairline,
-    },
-    inlineRow: { flexDirection: 'row', alignItems: 'center' },
-    laterRow: { borderTopWidth: 1 },
-    keptRow: { backgroundColor: colors.accentTint },
-    cells: { flexDirection: 'row', gap: 6 },
-    inlineCells: { flex: 1 },
-  });
+const styles = StyleSheet.create({
+  table: { gap: 0, padding: 0, overflow: 'hidden' },
+});
 
 export const DilutionTable = ({
   sample,
@@ -51,9 +33,6 @@ export const DilutionTable = ({
   onCurrentRowMove,
 }: DilutionTableProps): ReactNode => {
   const { dilutions, result } = sample;
-  const styles = useStyles(createStyles);
-  const { isNarrow, isStacked, fontScale } = useBreakpoints();
-  const drafts = useAppSelector(selectDrafts);
   const handlePlatePress = useLatestCallback(onPlatePress);
   const [rowHeights, setRowHeights] = useState<Record<string, number>>({});
 
@@ -64,92 +43,43 @@ export const DilutionTable = ({
         .map(({ id }) => rowHeights[id] ?? DEFAULT_ROW_HEIGHT_DP),
     );
 
-  const currentIndex = dilutions.findIndex(({ plates }) =>
+  const current = dilutions.find(({ plates }) =>
     plates.some(({ id }) => id === keypadEntry?.plateId),
   );
   const currentCenterY =
-    currentIndex < 0
-      ? null
-      : (getRowTop(currentIndex) + getRowTop(currentIndex + 1)) / 2;
-  const reportCurrentRow = useEffectEvent(onCurrentRowMove);
+    current && (getRowTop(current.order) + getRowTop(current.order + 1)) / 2;
   useEffect(() => {
-    if (currentCenterY !== null) {
-      reportCurrentRow(currentCenterY);
+    if (currentCenterY !== undefined) {
+      onCurrentRowMove(currentCenterY);
     }
-  }, [currentCenterY]);
-
-  const getThumbnailPosition = ({ plates }: Dilution): ThumbnailPosition => {
-    if (keypadEntry) {
-      return 'hidden';
-    }
-    return plates.length > (isNarrow ? 1 : 2) ? 'above' : 'beside';
-  };
-
-  const renderRow = (dilution: Dilution, index: number): ReactNode => {
-    const { id, exponent, plates } = dilution;
-    const verdict = result?.verdicts[index];
-    return (
-      <View
-        key={id}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setRowHeights(heights => ({ ...heights, [id]: layout.height }))
-        }
-        style={[
-          styles.row,
-          !isStacked && styles.inlineRow,
-          index > 0 && styles.laterRow,
-          verdict?.isKept && styles.keptRow,
-        ]}
-      >
-        <View
-          accessible
-          aria-label={`${describePowerOfTen(exponent)} ${verdict?.label ?? ''}`}
-          style={{ width: 74 * fontScale }}
-        >
-          <AppText
-            variant="heading"
-            color={verdict?.isKept ? 'accent' : 'text'}
-          >
-            {formatPowerOfTen(exponent)}
-          </AppText>
-          {verdict && (
-            <AppText
-              variant="caption"
-              color={verdict.isKept ? 'accent' : 'textTertiary'}
-            >
-              {verdict.label}
-            </AppText>
-          )}
-        </View>
-        <View style={[styles.cells, !isStacked && styles.inlineCells]}>
-          {plates.map((plate, plateIndex) => (
-            <PlateCell
-              key={plate.id}
-              plateId={plate.id}
-              exponent={exponent}
-              plateIndex={plateIndex}
-              reading={
-                plate.id === keypadEntry?.plateId ? keypadEntry.reading : plate
-              }
-              draft={drafts[plate.id]?.reading}
-              thumbnailPosition={getThumbnailPosition(dilution)}
-              isCurrent={plate.id === keypadEntry?.plateId}
-              isExcluded={sample.status === 'reported' && !verdict?.isKept}
-              onPress={handlePlatePress}
-            />
-          ))}
-        </View>
-      </View>
-    );
-  };
+  }, [currentCenterY, onCurrentRowMove]);
 
   const kept = dilutions.filter(({ id }) =>
     result?.keptDilutionIds.includes(id),
   );
-  const keptIndices = kept.map(dilution => dilutions.indexOf(dilution));
+  const keptIndices = kept.map(({ order }) => order);
+
   return (
     <Card style={styles.table}>
-      {dilutions.map(renderRow)}
+      {dilutions.map((dilution, index) => (
+        <View
+          key={dilution.id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setRowHeights(heights => ({
+              ...heights,
+              [dilution.id]: layout.height,
+            }))
+          }
+        >
+          <DilutionRow
+            dilution={dilution}
+            verdict={result?.verdicts[index]}
+            isExcluded={kept.length > 0 && !kept.includes(dilution)}
+            keypadEntry={keypadEntry}
+            onPlatePress={handlePlatePress}
+          />
+        </View>
+      ))}
       {kept.length > 0 && (
         <Bracket
           top={getRowTop(Math.min(...keptIndices))}

@@ -89,7 +89,7 @@ const SampleDetail = ({
           title={sample.name}
           subtitle={joinWithDots(
             sample.testName,
-            `${sample.volumeMl}\u00a0mL per plate`,
+            `${sample.volumeMl}\u00a0mL\u00a0per\u00a0plate`,
           )}
           action={
             entry ? (

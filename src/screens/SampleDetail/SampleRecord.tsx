@@ -46,7 +46,7 @@ export const SampleRecord = ({ sample }: SampleProps): ReactNode => {
       {!areLimitsEqual(sample.limitsSnapshot, limits) && (
         <Notice
           tone="accent"
-          message={`This sample: ${formatLimits(sample.limitsSnapshot)}\nSettings: ${formatLimits(limits)}`}
+          message={`Sample: ${formatLimits(sample.limitsSnapshot)}\nSettings: ${formatLimits(limits)}`}
           action={{
             label: 'Apply current limits',
             onPress: applyCurrentLimits,

@@ -45,6 +45,8 @@ export const SampleForm = ({
     const setup = form.validateForm();
     if (setup) {
       onSubmit(setup);
+    } else if (errors.note) {
+      scrollView.current?.scrollToEnd();
     } else {
       const hasSeriesError = errors.firstExponent ?? errors.dilutionCount;
       scrollView.current?.scrollTo({
@@ -72,7 +74,7 @@ export const SampleForm = ({
         <UnreadableSettingsNotice />
         <TextField
           label="Name"
-          placeholder="Product, batch or source"
+          placeholder="Product or batch"
           autoCorrect={false}
           value={fields.name}
           error={errors.name}
@@ -81,7 +83,7 @@ export const SampleForm = ({
         <View>
           <TextField
             label="Test (optional)"
-            placeholder="Such as Aerobic count"
+            placeholder="e.g. Aerobic count"
             value={fields.testName}
             error={errors.testName}
             onChangeText={testName => changeFields({ testName })}

@@ -64,6 +64,13 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       paddingLeft: spacing.md,
       paddingVertical: 14,
     },
+    resultLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: 6,
+      marginTop: 2,
+    },
     trailing: { alignItems: 'flex-end' },
     deleteAction: {
       alignItems: 'center',
@@ -78,7 +85,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
 export const SampleRow = memo(
   ({ sample }: { sample: SampleSummary }): ReactNode => {
     const styles = useStyles(createStyles);
-    const { isStacked, isNarrow } = useBreakpoints();
+    const { isNarrow } = useBreakpoints();
     const navigation = useStackNavigation();
     const dispatch = useAppDispatch();
     const confirmDeletion = useConfirmDeletion(sample);
@@ -127,9 +134,7 @@ export const SampleRow = memo(
           }
         >
           <Card style={styles.card}>
-            {plate && (
-              <PlateThumbnail plate={plate} size={isNarrow ? 36 : 44} />
-            )}
+            {plate && <PlateThumbnail plate={plate} size={44} />}
             <Fill>
               <AppText variant="emphasis" numberOfLines={3}>
                 {sample.name}
@@ -137,9 +142,13 @@ export const SampleRow = memo(
               <AppText variant="caption" color="textTertiary">
                 {subtitle}
               </AppText>
-              {isStacked && <SampleRowResult sample={sample} />}
+              {isNarrow && (
+                <View style={styles.resultLine}>
+                  <SampleRowResult sample={sample} />
+                </View>
+              )}
             </Fill>
-            {!isStacked && (
+            {!isNarrow && (
               <View style={styles.trailing}>
                 <SampleRowResult sample={sample} />
               </View>
