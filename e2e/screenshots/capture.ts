@@ -24,12 +24,9 @@ const createFontScaleCss = fontScale =>
 
 /** Lists each enabled text of the page with its colour and its background. */
 const listTextColors = () => {
-  const readChannels = (element, property) =>
-    getComputedStyle(element)
-      [property].match(/[\d.]+/g)
-      .map(Number);
+  const parseChannels = color => color.match(/[\d.]+/g).map(Number);
   const findBackground = element => {
-    const channels = readChannels(element, 'backgroundColor');
+    const channels = parseChannels(getComputedStyle(element).backgroundColor);
     return channels.length === 3
       ? channels
       : findBackground(element.parentElement);
@@ -40,7 +37,10 @@ const listTextColors = () => {
     .filter(element => element.checkVisibility())
     .map(element => ({
       text: element.textContent,
-      colors: [readChannels(element, 'color'), findBackground(element)],
+      colors: [
+        parseChannels(getComputedStyle(element).color),
+        findBackground(element),
+      ],
     }));
 };
 

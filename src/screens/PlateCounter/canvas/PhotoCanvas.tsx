@@ -165,7 +165,7 @@ export const PhotoCanvas = ({
               image={image}
               fit="fill"
               sampling={SAMPLING}
-              {...layout.photo}
+              rect={{ x: 0, y: 0, ...layout.photo }}
             />
             <Picture picture={overlay} />
           </Group>
