@@ -7,7 +7,7 @@ import type { Theme } from '@/theme/theme';
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
-    split: { flexWrap: 'wrap', justifyContent: 'space-between' },
+    justified: { flexWrap: 'wrap', justifyContent: 'space-between' },
     fill: { flex: 1 },
   });
 
@@ -17,9 +17,9 @@ export const Row = ({ style, ...viewProps }: ViewProps): ReactNode => {
 };
 
 /** Puts its children at opposite ends, on separate lines if they do not fit. */
-export const SplitRow = ({ style, ...viewProps }: ViewProps): ReactNode => {
+export const JustifiedRow = ({ style, ...viewProps }: ViewProps): ReactNode => {
   const styles = useStyles(createStyles);
-  return <Row style={[styles.split, style]} {...viewProps} />;
+  return <Row style={[styles.justified, style]} {...viewProps} />;
 };
 
 /** Takes the space that its siblings leave. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
-import { SplitRow } from '@/components/layout';
+import { JustifiedRow } from '@/components/layout';
 import type { Limits } from '@/domain/limits';
 import {
   getPlateFlag,
@@ -53,7 +53,7 @@ export const CountReadout = ({
   const count = getScaledCount(reading);
   useAnnouncement(describePlateCount(reading));
   return (
-    <SplitRow accessible style={styles.row}>
+    <JustifiedRow accessible style={styles.row}>
       {count === null ? (
         <AppText variant="heading" color={flag ? 'warning' : 'textSecondary'}>
           {!flag && reading.countMethod === 'marked'
@@ -79,6 +79,6 @@ export const CountReadout = ({
           <RangeChip count={count} limits={limits} />
         </>
       )}
-    </SplitRow>
+    </JustifiedRow>
   );
 };

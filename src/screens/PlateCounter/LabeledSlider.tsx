@@ -3,7 +3,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { SplitRow } from '@/components/layout';
+import { JustifiedRow } from '@/components/layout';
 import type { ControlRange } from '@/domain/detection/filterCandidates';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -27,14 +27,14 @@ export const LabeledSlider = ({
   const { colors } = useTheme();
   return (
     <View>
-      <SplitRow accessible>
+      <JustifiedRow accessible>
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
         <AppText variant="label" isTabular>
           {valueText}
         </AppText>
-      </SplitRow>
+      </JustifiedRow>
       <Slider
         accessibilityLabel={label}
         value={value}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
-import { Fill, Row, SplitRow } from '@/components/layout';
+import { Fill, JustifiedRow, Row } from '@/components/layout';
 import type { DilutionVerdict } from '@/domain/counting/types';
 import { describePowerOfTen, formatPowerOfTen } from '@/domain/notation';
 import { formatPlateCounts } from '@/domain/plate/plateText';
@@ -47,10 +47,10 @@ export const VerdictRow = ({
 
   return isNarrow ? (
     <View accessible>
-      <SplitRow>
+      <JustifiedRow>
         {name}
         {chip}
-      </SplitRow>
+      </JustifiedRow>
       {explanation}
     </View>
   ) : (

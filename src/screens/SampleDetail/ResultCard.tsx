@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
-import { Fill, Row, SplitRow } from '@/components/layout';
+import { Fill, JustifiedRow, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Touchable } from '@/components/Touchable';
 import type { SampleProps } from '@/components/withSample';
@@ -141,7 +141,7 @@ export const ResultCard = ({
         </Card>
       ) : (
         <Card style={styles.card}>
-          <SplitRow>
+          <JustifiedRow>
             <AppText variant="overline" color="textSecondary">
               Result
             </AppText>
@@ -153,7 +153,7 @@ export const ResultCard = ({
                 {getRuleName(result)}
               </AppText>
             )}
-          </SplitRow>
+          </JustifiedRow>
           {value}
           {result ? (
             <Divider />
@@ -163,7 +163,7 @@ export const ResultCard = ({
               progress={completeCount / totalCount}
             />
           )}
-          <SplitRow>
+          <JustifiedRow>
             <AppText variant="caption" color="textTertiary">
               {formatBasis(sample)}
             </AppText>
@@ -173,7 +173,7 @@ export const ResultCard = ({
               </AppText>
               <Icon glyph={ChevronRight} color="accent" size={16} />
             </Row>
-          </SplitRow>
+          </JustifiedRow>
         </Card>
       )}
     </Touchable>

@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DockedPanel } from '@/components/DockedPanel';
 import { IconButton } from '@/components/IconButton';
-import { SplitRow } from '@/components/layout';
+import { JustifiedRow } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -122,7 +122,7 @@ const SampleDetail = ({
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
       >
         {!entry && (
-          <SplitRow style={styles.tableHeading}>
+          <JustifiedRow style={styles.tableHeading}>
             <AppText role="heading" variant="overline" color="textSecondary">
               {isShort ? 'Limits' : 'Dilutions · Limits'}{' '}
               {formatCountableLimits(sample.limitsSnapshot)}
@@ -132,7 +132,7 @@ const SampleDetail = ({
               icon={Calculator}
               onPress={keypad.openKeypad}
             />
-          </SplitRow>
+          </JustifiedRow>
         )}
         <DilutionTable
           sample={sample}
@@ -144,7 +144,7 @@ const SampleDetail = ({
       </ScrollContent>
       {entry && (
         <DockedPanel>
-          <SplitRow style={styles.keypadHeading}>
+          <JustifiedRow style={styles.keypadHeading}>
             <AppText variant="emphasis">
               {formatPlateName(getPlate(sample, entry.plateId))}
             </AppText>
@@ -153,7 +153,7 @@ const SampleDetail = ({
               icon={Camera}
               onPress={() => openCounter(entry.plateId)}
             />
-          </SplitRow>
+          </JustifiedRow>
           <Keypad onPress={keypad.pressKey} />
         </DockedPanel>
       )}

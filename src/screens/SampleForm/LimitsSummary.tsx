@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { SplitRow } from '@/components/layout';
+import { JustifiedRow } from '@/components/layout';
 import { TextButton } from '@/components/TextButton';
 import { areLimitsEqual, formatLimits } from '@/domain/limits';
 import { useAppSelector } from '@/store/hooks';
@@ -22,7 +22,7 @@ export const LimitsSummary = ({
 }): ReactNode => {
   const { limits } = useAppSelector(selectSettings);
   return (
-    <SplitRow>
+    <JustifiedRow>
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         Limits {formatLimits(form.fields.limits)}
       </AppText>
@@ -34,6 +34,6 @@ export const LimitsSummary = ({
           style={styles.button}
         />
       )}
-    </SplitRow>
+    </JustifiedRow>
   );
 };

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { SplitRow } from '@/components/layout';
+import { JustifiedRow } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScrollContent } from '@/components/ScrollContent';
@@ -21,14 +21,14 @@ const EntryCard = ({ entry }: { entry: HistoryEntry }): ReactNode => (
     aria-label={`${entry.subject} changed from ${entry.previousValue} to ${entry.newValue}. ${formatAttribution(entry)}`}
     style={styles.card}
   >
-    <SplitRow>
+    <JustifiedRow>
       <AppText variant="label" color="textSecondary">
         {entry.subject}
       </AppText>
       <AppText variant="caption" color="textTertiary">
         {formatAttribution(entry)}
       </AppText>
-    </SplitRow>
+    </JustifiedRow>
     <AppText color="textSecondary">
       {entry.previousValue} →{' '}
       <AppText variant="emphasis">{entry.newValue}</AppText>
