@@ -44,6 +44,15 @@ it('keeps the confidence limit unless the offer is taken', async () => {
   });
 });
 
+it('offers to save edited limits on leaving the tab', async () => {
+  const services = await renderSettings();
+  await fillField('Upper countable limit', '150');
+
+  await pressButtons(/^Samples, tab/, 'Save limits');
+
+  expect(readRecords(services, 'settings')[0].limits.upper).toBe(150);
+});
+
 it('resets to the standard limits', async () => {
   const services = await renderSettings();
   await fillField('Upper countable limit', '150');
