@@ -83,3 +83,19 @@ it('records the counts of removed plates', () => {
     { previousValue: '25', newValue: 'Removed' },
   ]);
 });
+
+it('keeps a cleared review in the history, before the change', () => {
+  expect(changeCount(68).history.slice(-2)).toMatchObject([
+    { newValue: 'Checked', initials: 'MK' },
+    { newValue: '68', initials: 'JT' },
+  ]);
+});
+
+it('records a new photo on a counted plate', () => {
+  const { history } = changeCount({ rawCount: 168, photoPath: 'photos/a.jpg' });
+
+  expect(history.at(-1)).toMatchObject({
+    previousValue: 'No photo',
+    newValue: 'New photo',
+  });
+});

@@ -41,7 +41,7 @@ const reviseSample = (
   const entries = listHistoryEntries(sample, next, attribution);
   return deriveResult({
     ...next,
-    history: [...sample.history, ...entries],
+    history: [...next.history, ...entries],
     review: entries.length > 0 ? null : next.review,
     updatedAt: attribution.time,
   });
@@ -122,5 +122,13 @@ export const applyReading = (
   return reviseSample(sample, { dilutions }, attribution);
 };
 
-export const applyReview = (sample: Sample, review: Attribution): Sample =>
-  reviseSample(sample, { review }, review);
+/** The history keeps the review after a later change has cleared it. */
+export const applyReview = (sample: Sample, review: Attribution): Sample => {
+  const history = sample.history.concat({
+    ...review,
+    subject: 'Result',
+    previousValue: 'Not checked',
+    newValue: 'Checked',
+  });
+  return reviseSample(sample, { review, history }, review);
+};

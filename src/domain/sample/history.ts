@@ -1,6 +1,6 @@
 import { formatLimits } from '@/domain/limits';
 import { formatPlateName, formatPowerOfTen } from '@/domain/notation';
-import { isPlateComplete } from '@/domain/plate/plate';
+import { isPlateComplete, type Plate } from '@/domain/plate/plate';
 import { formatPlateCount } from '@/domain/plate/plateText';
 
 import { listPlates } from './plates';
@@ -27,22 +27,42 @@ const compareSetups = (previous: Sample, next: Sample): Difference[] =>
     newValue: formatValue(getSampleSetup(next)),
   }));
 
+const comparePhotos = (
+  plateName: string,
+  previous: Plate,
+  next: Plate,
+): Difference[] => {
+  if (!isPlateComplete(previous) || previous.photoPath === next.photoPath) {
+    return [];
+  }
+  return [
+    {
+      subject: plateName,
+      previousValue: previous.photoPath ? 'Photo' : 'No photo',
+      newValue: next.photoPath ? 'New photo' : 'No photo',
+    },
+  ];
+};
+
 const comparePlates = (previous: Sample, next: Sample): Difference[] => {
   const nextPlates = listPlates(next).map(({ plate }) => plate);
   return listPlates(previous).flatMap(({ plate, ...position }) => {
+    const subject = formatPlateName(position);
+    const previousValue = formatPlateCount(plate);
     const nextPlate = nextPlates.find(({ id }) => id === plate.id);
-    if (!nextPlate && !isPlateComplete(plate)) {
-      return [];
+    if (!nextPlate) {
+      return isPlateComplete(plate)
+        ? { subject, previousValue, newValue: 'Removed' }
+        : [];
     }
-    return {
-      subject: formatPlateName(position),
-      previousValue: formatPlateCount(plate),
-      newValue: nextPlate ? formatPlateCount(nextPlate) : 'Removed',
-    };
+    return [
+      { subject, previousValue, newValue: formatPlateCount(nextPlate) },
+      ...comparePhotos(subject, plate, nextPlate),
+    ];
   });
 };
 
-/** One entry per changed count, flag, setup field or set of limits. */
+/** One entry per changed count, flag, counted plate's photo or setup field. */
 export const listHistoryEntries = (
   previous: Sample,
   next: Sample,
