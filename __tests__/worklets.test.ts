@@ -57,7 +57,7 @@ const findPlainFunctions = (callback, name = callback.name) => {
     const captured = callback.__closure[index];
     const isScheduled =
       capturedName === 'scheduleOnRN' ||
-      code.includes(`scheduleOnRN(${capturedName})`);
+      code.includes(`scheduleOnRN(${capturedName}`);
     return isFunction(captured) && !isScheduled
       ? findPlainFunctions(captured, capturedName)
       : [];

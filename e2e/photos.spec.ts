@@ -27,6 +27,7 @@ const openPhoto = async (app, { orientation, ...options } = {}) => {
       'base64',
     ),
   );
+  await app.waitForPhoto();
   return waitForTarget(app.page);
 };
 
@@ -97,10 +98,25 @@ test('a long press adds a mark inside another ring', async ({ app, page }) => {
   await expect(app.getText('raw 2 × 1 = 2')).toBeVisible();
 });
 
+test('a double tap on a dialog button does not reach the photo', async ({
+  app,
+  page,
+}) => {
+  const { x, y } = await openPhoto(app, { height: 2400 });
+  await page.touchscreen.tap(x, y);
+  await app.tapButton('Back');
+
+  await app.getButton('Keep counting').dblclick({ delay: 20 });
+  await app.tapButton('Save');
+
+  expect((await readSavedPlate(app)).marks).toHaveLength(1);
+});
+
 test('a drag moves the dish outline', async ({ app }) => {
   await app.openNewPlate();
   await app.takePhoto();
   await app.tapButton('Adjust dish outline');
+  await app.waitForPhoto();
 
   await app.dragFingers([
     { x: 100, y: 300 },

@@ -25,6 +25,17 @@ test('check 2, entered by touch, survives a reload', async ({ app, page }) => {
   await expect(app.getButton(/^Raw milk/)).toContainText('1.9 × 10⁴CFU/mL');
 });
 
+test('a double tap on "Save and next plate" advances once', async ({
+  app,
+  page,
+}) => {
+  await app.openNewPlate();
+
+  await app.getButton('Save and next plate').dblclick({ delay: 20 });
+
+  await expect(page.getByRole('heading')).toHaveText('10⁻² · Plate 2');
+});
+
 test('a swipe and a confirmation delete a sample and its photos', async ({
   app,
   page,

@@ -1,7 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 /** Drives the app in the preview by touch. */
-export class Preview {
+class Preview {
   tapCount = 0;
 
   constructor(page, session) {
@@ -75,7 +75,12 @@ export class Preview {
 
   async takePhoto() {
     await this.tapButton('Take photo');
-    await this.getPhoto().waitFor();
+    await this.waitForPhoto();
+  }
+
+  /** Waits until the photo takes touches. */
+  waitForPhoto() {
+    return this.getPhoto().hover();
   }
 
   async choosePhoto(buffer) {

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { DialogContext, type ShowDialog } from '@/hooks/useDialog';
 
 import { Dialog, type DialogProps } from './Dialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Fill } from './layout';
 
 /**
@@ -16,6 +17,7 @@ export const DialogProvider = ({
   children: ReactNode;
 }): ReactNode => {
   const [queue, setQueue] = useState<DialogProps[]>([]);
+  const [closeCount, setCloseCount] = useState(0);
   const [current] = queue;
 
   const showDialog = useCallback<ShowDialog>(
@@ -25,6 +27,7 @@ export const DialogProvider = ({
           ...request,
           onClose: (actionIndex = -1) => {
             setQueue(dialogs => dialogs.filter(other => other !== dialog));
+            setCloseCount(count => count + 1);
             resolve(request.actions?.[actionIndex]?.value);
           },
         };
@@ -40,6 +43,7 @@ export const DialogProvider = ({
         {children}
       </Fill>
       {current && <Dialog {...current} />}
+      {closeCount > 0 && <DoubleTapGuard key={closeCount} />}
     </DialogContext>
   );
 };

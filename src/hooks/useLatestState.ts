@@ -14,10 +14,10 @@ export const useLatestState = <T>(createState: () => T): LatestState<T> => {
   const [state, setState] = useState(createState);
   const latest = useRef(state);
 
-  const setLatest = (newState: T): void => {
+  const setLatestState = (newState: T): void => {
     latest.current = newState;
     setState(newState);
   };
 
-  return [state, setLatest, () => latest.current];
+  return [state, setLatestState, () => latest.current];
 };

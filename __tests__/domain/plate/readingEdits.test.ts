@@ -1,8 +1,10 @@
 import {
   addMark,
+  addSuggestedMarks,
   adjustDish,
   attachPhoto,
   changeRegion,
+  convertToTypedCount,
   restoreMarks,
 } from '@/domain/plate/readingEdits';
 
@@ -57,4 +59,12 @@ it('restores a typed count together with its sector', () => {
     rawCount: 168,
     sector: 1,
   });
+});
+
+it('does not record a new count by hand as assisted', () => {
+  const typed = convertToTypedCount(
+    addSuggestedMarks(buildMarkedReading([]), [TOP_RIGHT]),
+  );
+
+  expect(addMark(typed, BOTTOM_LEFT).assistance).toBeNull();
 });

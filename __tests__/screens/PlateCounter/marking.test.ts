@@ -1,7 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
 import { screen } from '@testing-library/react-native';
 
-import { pressButtons, pressControl, readFirstPlate } from '../../../test/app';
+import {
+  fillField,
+  getButton,
+  pressButtons,
+  pressControl,
+  readFirstPlate,
+} from '../../../test/app';
 import {
   longPressPhoto,
   renderPhotoCounter,
@@ -106,7 +112,22 @@ it('adds a mark inside another ring on a long press', async () => {
   expect(screen.getByText('raw 2 × 1 = 2')).toBeVisible();
 });
 
+it('cannot clear the marks under a flag', async () => {
+  await renderPhotoCounter([MARK], { tntc: true });
+
+  expect(getButton('Clear marks')).toBeDisabled();
+});
+
 describe('undo', () => {
+  it('cannot discard a count typed after the last mark edit', async () => {
+    await renderPhotoCounter();
+    await pressButtons('Type the count');
+
+    await fillField(/^Typed count/, '77');
+
+    expect(getButton('Undo')).toBeDisabled();
+  });
+
   it.each([
     ['an addition', () => tapPhoto(100, 100)],
     ['a removal', () => tapPhoto(300, 100)],

@@ -1,7 +1,5 @@
 import { createTapFilter } from '@/screens/PlateCounter/canvas/tapFilter';
 
-jest.useFakeTimers();
-
 it.each([
   { delayMs: 100, distanceDp: 3, expected: false },
   { delayMs: 200, distanceDp: 3, expected: true },
@@ -10,11 +8,9 @@ it.each([
   'returns $expected for a tap $delayMs ms and $distanceDp dp after another',
   ({ delayMs, distanceDp, expected }) => {
     const { acceptTap } = createTapFilter();
-    acceptTap({ x: 0, y: 0 });
+    acceptTap({ x: 0, y: 0 }, 0);
 
-    jest.advanceTimersByTime(delayMs);
-
-    expect(acceptTap({ x: distanceDp, y: 0 })).toBe(expected);
+    expect(acceptTap({ x: distanceDp, y: 0 }, delayMs)).toBe(expected);
   },
 );
 
@@ -23,5 +19,5 @@ it('rejects a tap by two fingers', () => {
 
   trackTouch(2);
 
-  expect(acceptTap({ x: 0, y: 0 })).toBe(false);
+  expect(acceptTap({ x: 0, y: 0 }, 0)).toBe(false);
 });

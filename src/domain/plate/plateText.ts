@@ -7,7 +7,7 @@ import {
   type PlateReading,
 } from './plate';
 
-export const FLAG_ABBREVIATIONS: Record<PlateFlag, string> = {
+const FLAG_ABBREVIATIONS: Record<PlateFlag, string> = {
   tntc: 'TNTC',
   spreader: 'SPR',
 };

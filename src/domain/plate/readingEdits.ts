@@ -27,12 +27,18 @@ const recountMarks = (reading: PlateReading): PlateReading =>
     ? { ...reading, rawCount: listCountedMarks(reading).length || null }
     : reading;
 
+/** Does nothing to a count that is not assisted. */
 const incrementAssistance = (
-  assistance: Assistance | null,
+  { assistance, ...reading }: PlateReading,
   field: keyof Assistance,
   amount = 1,
-): Assistance | null =>
-  assistance && { ...assistance, [field]: assistance[field] + amount };
+): PlateReading => ({
+  ...reading,
+  assistance: assistance && {
+    ...assistance,
+    [field]: assistance[field] + amount,
+  },
+});
 
 /** Starts a count by marks, in place of any earlier count. */
 export const clearMarks = (reading: PlateReading): PlateReading => ({
@@ -73,36 +79,32 @@ export const hasMarkedCount = (reading: PlateReading): boolean =>
   reading.countMethod === 'marked' &&
   (reading.marks.length > 0 || reading.rawCount === 0);
 
+/** The first mark on a typed count starts a new count. */
 const appendMarks = (reading: PlateReading, points: Point[]): PlateReading =>
   recountMarks({
-    ...reading,
-    countMethod: 'marked',
+    ...(reading.countMethod === 'typed' ? clearMarks(reading) : reading),
     marks: reading.marks.concat(points.map(normalizePoint)),
   });
 
-export const addMark = (reading: PlateReading, point: Point): PlateReading => ({
-  ...appendMarks(reading, [point]),
-  assistance: incrementAssistance(reading.assistance, 'addedCount'),
-});
+export const addMark = (reading: PlateReading, point: Point): PlateReading =>
+  incrementAssistance(appendMarks(reading, [point]), 'addedCount');
 
 /** Marks that the analyst made earlier are recorded as added. */
 export const addSuggestedMarks = (
   reading: PlateReading,
   points: Point[],
 ): PlateReading => {
-  const assistance = reading.assistance ?? {
+  const marked = appendMarks(reading, points);
+  const assistance = marked.assistance ?? {
     suggestedCount: 0,
     addedCount: reading.marks.length,
     removedCount: 0,
   };
-  return {
-    ...appendMarks(reading, points),
-    assistance: incrementAssistance(
-      assistance,
-      'suggestedCount',
-      points.length,
-    ),
-  };
+  return incrementAssistance(
+    { ...marked, assistance },
+    'suggestedCount',
+    points.length,
+  );
 };
 
 export const removeMark = (
@@ -110,9 +112,8 @@ export const removeMark = (
   markIndex: number,
 ): PlateReading =>
   recountMarks({
-    ...reading,
+    ...incrementAssistance(reading, 'removedCount'),
     marks: reading.marks.filter((_, index) => index !== markIndex),
-    assistance: incrementAssistance(reading.assistance, 'removedCount'),
   });
 
 /** Undoes a mark edit. A typed count is valid only for its own sector. */

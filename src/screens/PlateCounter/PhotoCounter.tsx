@@ -8,6 +8,7 @@ import {
 import ImageOff from 'lucide-react-native/icons/image-off';
 
 import { DockedPanel } from '@/components/DockedPanel';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ScrollContent } from '@/components/ScrollContent';
 import { StateMessage } from '@/components/StateMessage';
 import { TextButton } from '@/components/TextButton';
@@ -56,7 +57,7 @@ export const PhotoCounter = ({
   const { reading } = editor;
   const styles = useStyles(createStyles);
   const photo = usePhotoImage(photoPath);
-  const search = useColonySearch(reading);
+  const search = useColonySearch(reading, marking.addSuggestions);
   const outline = useOutlineMode(reading);
   const [viewSize, setViewSize] = useState<Size>();
   const isSearching = search.state.status !== 'idle';
@@ -71,14 +72,6 @@ export const PhotoCounter = ({
       width: layout.width,
       height: Math.max(1, layout.height - TOOLBAR_HEIGHT_DP),
     });
-
-  const acceptSuggestions = (): void => {
-    // After the first tap of a double tap, the suggestions are already marks.
-    if (editor.getReading() === reading) {
-      marking.acceptSuggestions(search.suggestions);
-    }
-    search.endSearch();
-  };
 
   return (
     <>
@@ -142,12 +135,9 @@ export const PhotoCounter = ({
         {mode === 'outline' && (
           <OutlinePanel editor={editor} onDone={outline.stopAdjusting} />
         )}
-        <SuggestionPanel
-          search={search}
-          markCount={reading.marks.length}
-          onAccept={acceptSuggestions}
-        />
+        <SuggestionPanel search={search} markCount={reading.marks.length} />
       </DockedPanel>
+      <DoubleTapGuard key={mode} />
     </>
   );
 };

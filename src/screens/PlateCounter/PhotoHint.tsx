@@ -21,6 +21,8 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       backgroundColor: colors.card,
       pointerEvents: 'box-none',
     },
+    // On Android, gestures pass through a view that has no background.
+    action: { backgroundColor: colors.card },
     message: {
       flexShrink: 1,
       paddingVertical: spacing.sm,
@@ -37,7 +39,7 @@ export const PhotoHint = ({ message, action }: PhotoHintProps): ReactNode => {
       <View style={styles.message}>
         <AppText variant="label">{message}</AppText>
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 };

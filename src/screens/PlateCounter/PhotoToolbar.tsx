@@ -34,7 +34,6 @@ const createStyles = ({ colors, contentColumn, radius, spacing }: Theme) =>
       height: TOOLBAR_HEIGHT_DP,
       columnGap: 6,
       paddingHorizontal: spacing.md,
-      pointerEvents: 'box-none',
     },
     spread: { justifyContent: 'space-between' },
     findButton: {
@@ -56,10 +55,11 @@ export const PhotoToolbar = ({
   const styles = useStyles(createStyles);
   const { isNarrow } = useBreakpoints();
   const { areMarksHidden } = marking;
+  const isFlagged = getPlateFlag(editor.reading) !== null;
   const findProps = {
     label: 'Find colonies',
     icon: ScanSearch,
-    disabled: getPlateFlag(editor.reading) !== null,
+    disabled: isFlagged,
     onPress: onFindColonies,
   };
   return (
@@ -67,7 +67,7 @@ export const PhotoToolbar = ({
       <IconButton
         label="Undo"
         icon={Undo2}
-        disabled={!editor.canUndo}
+        disabled={isFlagged || !editor.canUndo}
         onPress={editor.undoMarkEdit}
       />
       <IconButton
@@ -84,7 +84,7 @@ export const PhotoToolbar = ({
       <IconButton
         label="Clear marks"
         icon={Eraser}
-        disabled={editor.reading.marks.length === 0}
+        disabled={isFlagged || editor.reading.marks.length === 0}
         onPress={marking.clearAllMarks}
       />
       {isNarrow ? (

@@ -3,8 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/layout';
+import { Fill, Row } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { type SampleProps, withSample } from '@/components/withSample';
@@ -99,5 +100,8 @@ const PlateCounter = ({ sample, plateId }: PlateCounterProps): ReactNode => {
 
 // "Save and next plate" changes `plateId`; the key then resets all state.
 export const PlateCounterScreen = withSample((props: PlateCounterProps) => (
-  <PlateCounter key={props.plateId} {...props} />
+  <Fill key={props.plateId}>
+    <PlateCounter {...props} />
+    <DoubleTapGuard />
+  </Fill>
 ));

@@ -27,13 +27,11 @@ const DECLINE_MESSAGES: Record<DeclineReason, string> = {
 type SuggestionPanelProps = {
   search: ColonySearch;
   markCount: number;
-  onAccept: () => void;
 };
 
 const SuggestionControls = ({
   search,
   markCount,
-  onAccept,
 }: SuggestionPanelProps): ReactNode => {
   const { filter, changeFilter } = search;
   const count = search.suggestions.length;
@@ -74,7 +72,7 @@ const SuggestionControls = ({
         <Button
           label={count > 0 ? `Accept ${count}` : 'Accept'}
           disabled={count === 0 || exceedsLimit}
-          onPress={onAccept}
+          onPress={search.acceptSuggestions}
         />
       </ButtonRow>
     </>

@@ -10,6 +10,7 @@ import {
 import type { DishOutline } from '@/domain/plate/geometry';
 import type { PlateReading } from '@/domain/plate/plate';
 import { listSuggestions } from '@/domain/plate/suggestions';
+import { useLatestState } from '@/hooks/useLatestState';
 import { useServices } from '@/hooks/useServices';
 import {
   findColonies,
@@ -29,12 +30,18 @@ export type ColonySearch = {
   suggestions: Candidate[];
   startSearch: (image: SkImage, dish: DishOutline) => void;
   changeFilter: (changes: Partial<CandidateFilter>) => void;
+  acceptSuggestions: () => void;
   endSearch: () => void;
 };
 
-export const useColonySearch = (reading: PlateReading): ColonySearch => {
+export const useColonySearch = (
+  reading: PlateReading,
+  onAccept: (suggestions: Candidate[]) => void,
+): ColonySearch => {
   const { inferenceEngine } = useServices();
-  const [state, setState] = useState<SearchState>({ status: 'idle' });
+  const [state, setState, getState] = useLatestState((): SearchState => ({
+    status: 'idle',
+  }));
   const [filter, setFilter] = useState(DEFAULT_CANDIDATE_FILTER);
   const request = useRef<AbortController>(null);
 
@@ -73,6 +80,12 @@ export const useColonySearch = (reading: PlateReading): ColonySearch => {
     suggestions,
     startSearch: (image, dish) => void startSearch(image, dish),
     changeFilter: changes => setFilter(current => ({ ...current, ...changes })),
+    acceptSuggestions: () => {
+      if (getState().status === 'candidates') {
+        setState({ status: 'idle' });
+        onAccept(suggestions);
+      }
+    },
     endSearch: () => {
       request.current?.abort();
       setState({ status: 'idle' });

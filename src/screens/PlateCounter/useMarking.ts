@@ -34,7 +34,7 @@ export type Marking = {
   toggleMarks: () => void;
   /** Removes the mark at `markIndex`, or adds one when that is −1. Returns false if refused. */
   applyTap: (point: Point, markIndex: number) => boolean;
-  acceptSuggestions: (points: Point[]) => void;
+  addSuggestions: (points: Point[]) => void;
   clearAllMarks: () => void;
   switchCountMethod: () => void;
 };
@@ -130,7 +130,7 @@ export const useMarking = ({
     areMarksHidden,
     toggleMarks: () => setAreMarksHidden(!areMarksHidden),
     applyTap,
-    acceptSuggestions: points => {
+    addSuggestions: points => {
       setAreMarksHidden(false);
       void editAfterConfirmation(reading => addSuggestedMarks(reading, points));
     },

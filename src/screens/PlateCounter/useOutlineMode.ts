@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ColonyMark, PlateReading } from '@/domain/plate/plate';
+import type { PlateReading } from '@/domain/plate/plate';
 
 type OutlineMode = {
   isAdjusting: boolean;
@@ -10,29 +10,33 @@ type OutlineMode = {
   stopAdjusting: () => void;
 };
 
-/** While the offer shows, it holds the marks that existed when it appeared. */
-type Offer = 'pending' | ColonyMark[] | 'finished';
+type Offer =
+  | { status: 'pending' | 'finished' }
+  | { status: 'shown'; initialMarkCount: number };
 
 export const useOutlineMode = ({
   sector,
   marks,
 }: PlateReading): OutlineMode => {
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const wasCountedBySector = sector > 1 && marks.length > 0;
-  const [offer, setOffer] = useState<Offer>(
-    wasCountedBySector ? 'finished' : 'pending',
-  );
+  const isCountedBySector = sector > 1 && marks.length > 0;
+  const [offer, setOffer] = useState<Offer>({
+    status: isCountedBySector ? 'finished' : 'pending',
+  });
 
-  if (offer === 'pending' && sector > 1) {
-    setOffer(marks);
+  if (offer.status === 'pending' && sector > 1) {
+    setOffer({ status: 'shown', initialMarkCount: marks.length });
+  }
+  if (offer.status === 'shown' && offer.initialMarkCount !== marks.length) {
+    setOffer({ status: 'finished' });
   }
 
   return {
     isAdjusting,
-    isOffered: offer === marks && sector > 1,
+    isOffered: offer.status === 'shown' && sector > 1,
     startAdjusting: () => {
       setIsAdjusting(true);
-      setOffer('finished');
+      setOffer({ status: 'finished' });
     },
     stopAdjusting: () => setIsAdjusting(false),
   };

@@ -127,7 +127,7 @@ export const useReadingEditor = (
             setTypedCount(current, parseRawCount(text) ?? null),
             null,
           ),
-        { countText: text },
+        { countText: text, undoStack: [] },
       ),
 
     flushDraft: draftWriter.flushWrite,

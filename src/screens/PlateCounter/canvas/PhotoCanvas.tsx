@@ -55,7 +55,7 @@ const TRACE_TIMING = { duration: 600, reduceMotion: ReduceMotion.Never };
 type PhotoCanvasProps = {
   image: SkImage;
   font: SkFont;
-  /** The area that the photo is fitted to. The canvas may extend below it. */
+  /** The area that fits the photo and takes touches. The canvas extends below it. */
   viewSize: Size;
   reading: PlateReading;
   suggestions: Point[];
@@ -68,7 +68,10 @@ type PhotoCanvasProps = {
   onAdjustDish: DishAdjuster;
 };
 
-const styles = StyleSheet.create({ canvas: { flex: 1 } });
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+  touchArea: { position: 'absolute', top: 0, left: 0 },
+});
 
 export const PhotoCanvas = ({
   image,
@@ -150,15 +153,9 @@ export const PhotoCanvas = ({
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label="Plate photo"
-        accessibilityHint="To count without tapping, use Type the count."
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      >
+    <>
+      <View style={StyleSheet.absoluteFill}>
+        {' '}
         <Canvas style={styles.canvas}>
           <Group transform={transform}>
             <Image
@@ -179,6 +176,16 @@ export const PhotoCanvas = ({
           />
         </Canvas>
       </View>
-    </GestureDetector>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label="Plate photo"
+          accessibilityHint="To count without tapping, use Type the count."
+          collapsable={false}
+          style={[styles.touchArea, viewSize]}
+        />
+      </GestureDetector>
+    </>
   );
 };

@@ -6,7 +6,7 @@ const BOUNCE_DISTANCE_DP = 10;
 type TapFilter = {
   /** Call on every touch down, with the number of fingers on the screen. */
   trackTouch: (touchCount: number) => void;
-  acceptTap: (point: ViewPoint) => boolean;
+  acceptTap: (point: ViewPoint, timeMs: number) => boolean;
 };
 
 /** Rejects a tap by two fingers, and the second tap of a glove that bounces. */
@@ -18,8 +18,7 @@ export const createTapFilter = (): TapFilter => {
     trackTouch: touchCount => {
       isMultiTouch = touchCount > 1;
     },
-    acceptTap: ({ x, y }) => {
-      const timeMs = Date.now();
+    acceptTap: ({ x, y }, timeMs) => {
       const isBounce =
         timeMs - lastTap.timeMs < BOUNCE_INTERVAL_MS &&
         Math.hypot(x - lastTap.x, y - lastTap.y) <= BOUNCE_DISTANCE_DP;

@@ -5,6 +5,7 @@ import {
   useLongPressGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createTapFilter } from './tapFilter';
 import { TOUCH_SLOP_DP } from './useViewportGesture';
@@ -28,17 +29,19 @@ export const useMarkGesture = (
     onActivate: event => onPress(event, true),
   });
 
+  const handleTap = (point: ViewPoint, timeMs: number): void => {
+    if (acceptTap(point, timeMs)) {
+      onPress(point, false);
+    }
+  };
+
+  // The time is read on the UI thread, where a slow render cannot delay it.
   const tap = useTapGesture({
     testID: 'mark-tap',
     enabled: isEnabled,
-    runOnJS: true,
     maxDistance: TOUCH_SLOP_DP,
-    onTouchesDown: event => trackTouch(event.numberOfTouches),
-    onActivate: event => {
-      if (acceptTap(event)) {
-        onPress(event, false);
-      }
-    },
+    onTouchesDown: event => scheduleOnRN(trackTouch, event.numberOfTouches),
+    onActivate: ({ x, y }) => scheduleOnRN(handleTap, { x, y }, Date.now()),
   });
 
   return useCompetingGestures(longPress, tap);
