@@ -13,12 +13,24 @@ import {
 } from '../../test/app';
 import {
   buildMarkedReading,
+  buildReading,
   buildSample,
+  getFirstPlate,
   WEIGHTED_COUNTS,
 } from '../../test/builders/sample';
+import { createFakeServices } from '../../test/fakes/services';
 
-const renderKeypad = async value => {
-  const services = await renderSample(buildSample([[value, 20]]));
+const renderKeypad = async (value, draftReading = null) => {
+  const sample = buildSample([[value, 20]]);
+  const services = createFakeServices();
+  if (draftReading) {
+    await services.draftRepository.save({
+      sampleId: sample.id,
+      plateId: getFirstPlate(sample).id,
+      reading: draftReading,
+    });
+  }
+  await renderSample(sample, services);
   await pressButtons('Type counts');
   return services;
 };
@@ -90,6 +102,45 @@ describe('the keypad', () => {
     await pressButtons('Backspace', 'Backspace', 'Next');
 
     expect(readFirstPlate(services).rawCount).toBeNull();
+  });
+
+  it('restores the count under a flag on backspace', async () => {
+    const services = await renderKeypad({ rawCount: 168, tntc: true });
+
+    await pressButtons('Backspace', 'Done');
+
+    expect(readFirstPlate(services)).toMatchObject({
+      rawCount: 168,
+      tntc: false,
+    });
+  });
+
+  it.each([
+    [168, 'Next'],
+    [168, 'Back'],
+    [null, 'Done'],
+  ])(
+    'does not replace the saved count %s with a draft on %s',
+    async (count, name) => {
+      const services = await renderKeypad(count, buildReading(16));
+
+      await pressButtons(name);
+
+      expect(readFirstPlate(services).rawCount).toBe(count);
+    },
+  );
+
+  it('asks before replacing saved marks that a draft has cleared', async () => {
+    await renderKeypad(
+      buildMarkedReading([{ x: 0.5, y: 0.5 }]),
+      buildMarkedReading([]),
+    );
+
+    await pressButtons('7');
+
+    expect(
+      screen.getByText('Replace the count made on the photo?'),
+    ).toBeVisible();
   });
 
   it('ignores a fifth digit', async () => {

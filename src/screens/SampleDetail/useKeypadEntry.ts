@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import {
+  getPlateFlag,
   getPlateReading,
   getScaledCount,
+  isPlateComplete,
   MAX_RAW_COUNT,
   type PlateDraft,
   type PlateFlag,
@@ -12,6 +14,7 @@ import {
 } from '@/domain/plate/plate';
 import {
   hasMarkedCount,
+  hasTypedCount,
   setWholePlateCount,
 } from '@/domain/plate/readingEdits';
 import {
@@ -32,7 +35,7 @@ import { saveDraft, savePlate } from '@/store/thunks/samples';
 export type KeypadKey = number | PlateFlag | 'backspace' | 'next';
 
 /** `reading` is `initialReading` until a key changes it. */
-type Entry = PlateDraft & { initialReading: PlateReading; hadDraft: boolean };
+type Entry = PlateDraft & { initialReading: PlateReading };
 
 export type KeypadEntry = {
   /** The current plate and what it reads so far; null while the keypad is closed. */
@@ -46,21 +49,16 @@ export type KeypadEntry = {
 const isEdited = (entry: Entry): boolean =>
   entry.reading !== entry.initialReading;
 
-/** Moving on accepts a typed draft, but never a partial count on a photo. */
-const needsSave = (entry: Entry): boolean =>
-  isEdited(entry) ||
-  (entry.hadDraft &&
-    entry.reading.countMethod === 'typed' &&
-    entry.reading.sector === 1);
-
-/** The first digit replaces the plate's count; backspace edits it. */
+/** The first digit replaces the plate's count; backspace edits it or clears its flag. */
 const applyKey = (
   entry: Entry,
   key: Exclude<KeypadKey, 'next'>,
 ): PlateReading => {
   const count = getScaledCount(entry.reading) ?? 0;
   if (key === 'backspace') {
-    return setWholePlateCount(entry.reading, Math.floor(count / 10) || null);
+    return getPlateFlag(entry.reading)
+      ? setPlateFlag(entry.reading, null)
+      : setWholePlateCount(entry.reading, Math.floor(count / 10) || null);
   }
   if (typeof key === 'number') {
     const newCount = (isEdited(entry) ? count * 10 : 0) + key;
@@ -96,7 +94,6 @@ export const useKeypadEntry = (
       plateId,
       reading,
       initialReading: reading,
-      hadDraft: draft !== undefined,
     };
   };
 
@@ -104,15 +101,19 @@ export const useKeypadEntry = (
     isInitiallyOpen ? createEntry(firstPlateId) : null,
   );
 
-  /** Saves the current plate, then moves to `plateId` or closes the keypad. */
+  const saveEntry = (current: Entry): void => {
+    draftWriter.cancelWrite();
+    void dispatch(savePlate(current));
+  };
+
+  /** Saves what was typed, then moves to `plateId` or closes the keypad. */
   const moveToPlate = (plateId?: string): void => {
     const current = getEntry();
     if (current?.plateId === plateId) {
       return;
     }
-    if (current && needsSave(current)) {
-      draftWriter.cancelWrite();
-      void dispatch(savePlate(current));
+    if (current && isEdited(current)) {
+      saveEntry(current);
     }
     setEntry(createEntry(plateId));
   };
@@ -130,8 +131,20 @@ export const useKeypadEntry = (
       return;
     }
     const { sampleId, plateId } = current;
-    if (key !== 'next') {
-      if (hasMarkedCount(current.reading) && !(await confirmReplacement())) {
+    const { plate } = getPlate(sample, plateId);
+    if (key === 'next') {
+      // Next confirms a typed draft, but never in place of a saved count.
+      if (
+        !isEdited(current) &&
+        hasTypedCount(current.reading) &&
+        !isPlateComplete(plate)
+      ) {
+        saveEntry(current);
+      }
+    } else {
+      const replacesMarks =
+        !isEdited(current) && [plate, current.reading].some(hasMarkedCount);
+      if (replacesMarks && !(await confirmReplacement())) {
         return;
       }
       const reading = applyKey(current, key);
