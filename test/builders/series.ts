@@ -11,10 +11,7 @@ export const buildPlateCount = value => ({
 });
 
 /** `counts` has one array per dilution. A dilution's id is its exponent. */
-export const buildSeries = (
-  counts,
-  { firstExponent = -1, volumeMl = 1 } = {},
-) => ({
+const buildSeries = (counts, { firstExponent = -1, volumeMl = 1 } = {}) => ({
   volumeMl,
   dilutions: counts.map((values, dilutionIndex) => ({
     id: String(firstExponent - dilutionIndex),

@@ -46,13 +46,13 @@ describe('the repeat step', () => {
   });
 });
 
-describe('verdicts', () => {
+describe('decisions', () => {
   it('labels each dilution', () => {
     const counts = [['spreader'], ['tntc'], [168], [14], [2]];
 
-    const { verdicts } = calculateFromCounts(counts);
+    const { decisions } = calculateFromCounts(counts);
 
-    expect(verdicts.map(verdict => verdict.label)).toEqual([
+    expect(decisions.map(decision => decision.label)).toEqual([
       'Spreader',
       'Over range',
       'Kept',
@@ -62,9 +62,12 @@ describe('verdicts', () => {
   });
 
   it('names each plate that a kept dilution excludes', () => {
-    const { verdicts } = calculateFromCounts([[168], ['tntc', 'spreader', 25]]);
+    const { decisions } = calculateFromCounts([
+      [168],
+      ['tntc', 'spreader', 25],
+    ]);
 
-    expect(verdicts[1].plateReasons).toEqual([
+    expect(decisions[1].plateReasons).toEqual([
       'Plate 1 is excluded: too many to count',
       'Plate 2 is excluded: spreader',
     ]);

@@ -6,8 +6,8 @@ import { getConcentration } from './concentration';
 import { listUsableCounts } from './dilutionRange';
 import { evaluateRatio, roundRatio } from './ratio';
 import { selectDilutions, type Selection } from './selectDilutions';
+import { listDecisions } from './steps/listDecisions';
 import { listSteps } from './steps/listSteps';
-import { listVerdicts } from './steps/listVerdicts';
 import type { DilutionSeries, Outcome, Result } from './types';
 import { listWarnings } from './warnings';
 
@@ -53,7 +53,7 @@ export const calculateResult = (
   const selection = selectDilutions(series.dilutions, limits);
   return {
     ...calculateOutcome(series, selection, limits),
-    verdicts: listVerdicts(series, selection, limits),
+    decisions: listDecisions(series, selection, limits),
     steps: listSteps(series, selection, limits),
   };
 };

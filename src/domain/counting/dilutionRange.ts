@@ -18,7 +18,7 @@ export const hasTntcPlate = (dilution: SeriesDilution): boolean =>
   dilution.plates.some(plate => plate.tntc);
 
 /** A dilution with only spreaders is absent: the rule skips it. */
-export const isPresent = (dilution: SeriesDilution): boolean =>
+export const isDilutionPresent = (dilution: SeriesDilution): boolean =>
   dilution.plates.some(plate => !plate.spreader);
 
 export const isWithinLimits = (count: number, limits: Limits): boolean =>

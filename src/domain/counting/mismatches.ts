@@ -1,6 +1,6 @@
 import type { Limits } from '@/domain/limits';
 
-import { hasTntcPlate, isOverRange, isPresent } from './dilutionRange';
+import { hasTntcPlate, isDilutionPresent, isOverRange } from './dilutionRange';
 import {
   failsGSquaredTest,
   type Observation,
@@ -36,7 +36,7 @@ export const findMismatchedDilutions = (
   firstKept: SeriesDilution,
   limits: Limits,
 ): SeriesDilution[] => {
-  const present = dilutions.filter(isPresent);
+  const present = dilutions.filter(isDilutionPresent);
   const keptIndex = present.indexOf(firstKept);
   const keptTotal = poolObservations(listObservations(firstKept, limits));
 

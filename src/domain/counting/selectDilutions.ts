@@ -5,9 +5,9 @@ import {
   getTotalCount,
   hasTntcPlate,
   isBelowRange,
+  isDilutionPresent,
   isFullyOverRange,
   isOverRange,
-  isPresent,
   isWithinLimits,
   listUsableCounts,
 } from './dilutionRange';
@@ -35,7 +35,7 @@ export const findConfidencePair = (
   dilutions: SeriesDilution[],
   limits: Limits,
 ): ConfidencePair | null => {
-  const present = dilutions.filter(isPresent);
+  const present = dilutions.filter(isDilutionPresent);
   const index = present.findIndex(dilution => !isOverRange(dilution, limits));
   const over = present[index - 1];
   const below = present[index];
@@ -92,7 +92,7 @@ export const selectDilutions = (
   dilutions: SeriesDilution[],
   limits: Limits,
 ): Selection => {
-  const present = dilutions.filter(isPresent);
+  const present = dilutions.filter(isDilutionPresent);
 
   // Row 2
   const last = present.at(-1);

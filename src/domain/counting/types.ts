@@ -83,7 +83,7 @@ export type Step =
   | (StepFields & { kind: 'selection' | 'confidence' | 'rounding' | 'repeat' });
 
 /** Why a dilution was kept or excluded. */
-export type DilutionVerdict = {
+export type DilutionDecision = {
   dilutionId: string;
   isKept: boolean;
   /** One or two words, for a table cell. */
@@ -93,4 +93,4 @@ export type DilutionVerdict = {
   plateReasons: string[];
 };
 
-export type Result = Outcome & { verdicts: DilutionVerdict[]; steps: Step[] };
+export type Result = Outcome & { decisions: DilutionDecision[]; steps: Step[] };

@@ -26,7 +26,7 @@ import { joinWithDots } from '@/utils/text';
 export type ReportRow = {
   exponent: number;
   plates: PlateCount[];
-  verdict: string;
+  decision: string;
   isKept: boolean;
 };
 
@@ -120,8 +120,8 @@ export const buildReportContent = (sample: Sample): ReportContent => ({
   rows: sample.dilutions.map(({ exponent, plates }, index) => ({
     exponent,
     plates,
-    verdict: sample.result?.verdicts[index]?.label ?? '',
-    isKept: sample.result?.verdicts[index]?.isKept ?? false,
+    decision: sample.result?.decisions[index]?.label ?? '',
+    isKept: sample.result?.decisions[index]?.isKept ?? false,
   })),
   details: listDetails(sample).filter(hasText),
   warnings: sample.result?.warnings.map(({ message }) => message) ?? [],
@@ -132,8 +132,8 @@ export const buildReportContent = (sample: Sample): ReportContent => ({
   reminder: ANALYST_REMINDER,
 });
 
-const describeRow = ({ exponent, plates, verdict }: ReportRow): string =>
-  `${describePowerOfTen(exponent)}: ${plates.map(describePlateCount).join(', ')}. ${verdict}`;
+const describeRow = ({ exponent, plates, decision }: ReportRow): string =>
+  `${describePowerOfTen(exponent)}: ${plates.map(describePlateCount).join(', ')}. ${decision}`;
 
 /** The whole card for a screen reader, one line per item. */
 export const describeReport = (content: ReportContent): string =>

@@ -66,6 +66,6 @@ export const formatPlateProgress = (series: Series<PlateSummary>): string => {
 };
 
 /** True when some plate has been read, and none was counted on a photo. */
-export const wasTyped = (series: Series<PlateSummary>): boolean =>
+export const hasOnlyTypedCounts = (series: Series<PlateSummary>): boolean =>
   getPlateProgress(series).completeCount > 0 &&
   listPlates(series).every(({ plate }) => plate.countMethod === 'typed');

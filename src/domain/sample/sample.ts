@@ -57,7 +57,7 @@ export type SampleSummary = Omit<Sample, 'dilutions' | 'history' | 'result'> & {
   result: Outcome | null;
 };
 
-const summarizeResult = ({ steps, verdicts, ...outcome }: Result): Outcome =>
+const summarizeResult = ({ steps, decisions, ...outcome }: Result): Outcome =>
   outcome;
 
 export const summarizeSample = (sample: Sample): SampleSummary => {

@@ -20,7 +20,7 @@ const ROW_HEIGHT = 36;
 const BRACKET = { x: MARGIN + 9, width: 6, inset: 9 };
 const DILUTION_COLUMN = { x: MARGIN + 23, width: 46 };
 const COUNT_COLUMNS = { x: MARGIN + 69, width: 165 };
-const VERDICT_COLUMN = { x: MARGIN + 234, width: CONTENT_WIDTH - 244 };
+const DECISION_COLUMN = { x: MARGIN + 234, width: CONTENT_WIDTH - 244 };
 
 /** Stacks `blocks` in the vertical centre of the row at `top`. */
 const paintCell = (blocks: TextBlock[], x: number, top: number): void => {
@@ -78,12 +78,12 @@ const drawRow = (context: DrawingContext, row: ReportRow, y: number): void => {
     paintCell(count, COUNT_COLUMNS.x + index * countWidth, y);
   });
 
-  const verdict = layoutText(context, row.verdict, VERDICT_COLUMN.width, {
+  const decision = layoutText(context, row.decision, DECISION_COLUMN.width, {
     fontSize: 11.5,
     alignment: 'right',
     color,
   });
-  paintCell([verdict], VERDICT_COLUMN.x, y);
+  paintCell([decision], DECISION_COLUMN.x, y);
 };
 
 const drawBracket = (canvas: SkCanvas, rows: ReportRow[], y: number): void => {

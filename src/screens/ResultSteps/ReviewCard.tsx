@@ -39,7 +39,7 @@ export const ReviewCard = ({ sample }: SampleProps): ReactNode => {
               Checked by {formatAttribution(sample.review)}
             </AppText>
             <AppText variant="caption" color="textTertiary">
-              A change to the counts, set-up or limits clears this.
+              A change to the counts, photos, set-up or limits clears this.
             </AppText>
           </Fill>
         </Row>

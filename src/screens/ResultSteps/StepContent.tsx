@@ -14,9 +14,9 @@ import {
 } from '@/domain/counting/resultText';
 import type { Result, Step } from '@/domain/counting/types';
 
+import { DecisionRow } from './DecisionRow';
 import { Equation } from './Equation';
 import { FormulaBox } from './FormulaBox';
-import { VerdictRow } from './VerdictRow';
 
 type StepContentProps = SampleProps & { result: Result; step: Step };
 
@@ -31,10 +31,14 @@ const SelectionContent = ({
 }: StepContentProps): ReactNode => (
   <>
     {sample.dilutions.map((dilution, index) => {
-      const verdict = result.verdicts[index];
+      const decision = result.decisions[index];
       return (
-        verdict && (
-          <VerdictRow key={dilution.id} dilution={dilution} verdict={verdict} />
+        decision && (
+          <DecisionRow
+            key={dilution.id}
+            dilution={dilution}
+            decision={decision}
+          />
         )
       );
     })}

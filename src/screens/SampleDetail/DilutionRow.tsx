@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import type { DilutionVerdict } from '@/domain/counting/types';
+import type { DilutionDecision } from '@/domain/counting/types';
 import { describePowerOfTen, formatPowerOfTen } from '@/domain/notation';
 import type { PlateDraft } from '@/domain/plate/plate';
 import type { Dilution } from '@/domain/sample/sample';
@@ -16,7 +16,7 @@ import { PlateCell } from './PlateCell';
 
 type DilutionRowProps = {
   dilution: Dilution;
-  verdict?: DilutionVerdict;
+  decision?: DilutionDecision;
   /** Another dilution gives the result. */
   isExcluded: boolean;
   keypadEntry: PlateDraft | null;
@@ -41,7 +41,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
 export const DilutionRow = memo(
   ({
     dilution: { exponent, order, plates },
-    verdict,
+    decision,
     isExcluded,
     keypadEntry,
     onPlatePress,
@@ -59,26 +59,26 @@ export const DilutionRow = memo(
           styles.row,
           !isLabelAbove && styles.line,
           order > 0 && styles.laterRow,
-          verdict?.isKept && styles.keptRow,
+          decision?.isKept && styles.keptRow,
         ]}
       >
         <View
           accessible
-          aria-label={`${describePowerOfTen(exponent)} ${verdict?.label ?? ''}`}
+          aria-label={`${describePowerOfTen(exponent)} ${decision?.label ?? ''}`}
           style={isLabelAbove ? styles.line : { width: 72 * fontScale }}
         >
           <AppText
             variant="heading"
-            color={verdict?.isKept ? 'accent' : 'text'}
+            color={decision?.isKept ? 'accent' : 'text'}
           >
             {formatPowerOfTen(exponent)}
           </AppText>
-          {verdict && (
+          {decision && (
             <AppText
               variant="caption"
-              color={verdict.isKept ? 'accent' : 'textTertiary'}
+              color={decision.isKept ? 'accent' : 'textTertiary'}
             >
-              {verdict.label}
+              {decision.label}
             </AppText>
           )}
         </View>

@@ -73,7 +73,7 @@ export const DilutionTable = ({
         >
           <DilutionRow
             dilution={dilution}
-            verdict={result?.verdicts[index]}
+            decision={result?.decisions[index]}
             isExcluded={kept.length > 0 && !kept.includes(dilution)}
             keypadEntry={keypadEntry}
             onPlatePress={handlePlatePress}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createSample } from '@/domain/sample/edits';
-import { wasTyped } from '@/domain/sample/plates';
+import { hasOnlyTypedCounts } from '@/domain/sample/plates';
 import {
   createDefaultSetup,
   getNextSetup,
@@ -41,7 +41,7 @@ export const NewSampleScreen = ({
     // Back from the new sample leads to the list, not to the previous sample.
     const params = {
       sampleId: sample.id,
-      opensKeypad: previous && wasTyped(previous),
+      opensKeypad: previous && hasOnlyTypedCounts(previous),
     };
     navigation.reset({
       index: 1,

@@ -26,7 +26,7 @@ const parseSample = (
   return sample?.id === sampleId ? sample : null;
 };
 
-const addSample = (
+const appendSample = (
   batch: SampleBatch,
   key: string,
   json?: string | null,
@@ -40,7 +40,7 @@ const addSample = (
   }
 };
 
-const addDraft = (
+const appendDraft = (
   batch: SampleBatch,
   key: string,
   json?: string | null,
@@ -67,8 +67,10 @@ const readBatch = async (
     progress,
   };
   for (const key of keys) {
-    const addRecord = key.startsWith(DRAFT_KEY_PREFIX) ? addDraft : addSample;
-    addRecord(batch, key, values[key]);
+    const appendRecord = key.startsWith(DRAFT_KEY_PREFIX)
+      ? appendDraft
+      : appendSample;
+    appendRecord(batch, key, values[key]);
   }
   return batch;
 };

@@ -2,7 +2,10 @@ import {
   getConcentration,
   getPlateConcentration,
 } from '@/domain/counting/concentration';
-import { isFullyOverRange, isPresent } from '@/domain/counting/dilutionRange';
+import {
+  isDilutionPresent,
+  isFullyOverRange,
+} from '@/domain/counting/dilutionRange';
 import {
   evaluateRatio,
   formatUnrounded,
@@ -67,7 +70,7 @@ const createRepeatStep = (
     values: {},
     outcome: `${explanation} ${advice}`,
   };
-  const last = dilutions.filter(isPresent).at(-1);
+  const last = dilutions.filter(isDilutionPresent).at(-1);
   if (reason !== 'over-range' || !last || !isFullyOverRange(last, limits)) {
     return step;
   }

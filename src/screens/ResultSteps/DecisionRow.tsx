@@ -4,32 +4,32 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { Fill, JustifiedRow, Row } from '@/components/layout';
-import type { DilutionVerdict } from '@/domain/counting/types';
+import type { DilutionDecision } from '@/domain/counting/types';
 import { describePowerOfTen, formatPowerOfTen } from '@/domain/notation';
 import { formatPlateCounts } from '@/domain/plate/plateText';
 import type { Dilution } from '@/domain/sample/sample';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
-type VerdictRowProps = { dilution: Dilution; verdict: DilutionVerdict };
+type DecisionRowProps = { dilution: Dilution; decision: DilutionDecision };
 
 const styles = StyleSheet.create({ name: { minWidth: 38 } });
 
-export const VerdictRow = ({
+export const DecisionRow = ({
   dilution,
-  verdict,
-}: VerdictRowProps): ReactNode => {
+  decision,
+}: DecisionRowProps): ReactNode => {
   const { isNarrow } = useBreakpoints();
   const name = (
     <AppText
       aria-label={describePowerOfTen(dilution.exponent)}
       variant="emphasis"
-      color={verdict.isKept ? 'accent' : 'text'}
+      color={decision.isKept ? 'accent' : 'text'}
       style={styles.name}
     >
       {formatPowerOfTen(dilution.exponent)}
     </AppText>
   );
-  const chip = verdict.isKept ? (
+  const chip = decision.isKept ? (
     <Chip label="Kept" tone="accent" />
   ) : (
     <Chip label="Excluded" tone="neutral" />
@@ -37,7 +37,7 @@ export const VerdictRow = ({
   const explanation = (
     <>
       <AppText>{formatPlateCounts(dilution.plates)}</AppText>
-      {[verdict.reason, ...verdict.plateReasons].map(reason => (
+      {[decision.reason, ...decision.plateReasons].map(reason => (
         <AppText key={reason} variant="caption" color="textTertiary">
           {reason}
         </AppText>

@@ -1,9 +1,9 @@
 import {
   getTotalCount,
   isBelowRange,
+  isDilutionPresent,
   isFullyOverRange,
   isOverRange,
-  isPresent,
   isWithinLimits,
   listUsableCounts,
 } from '@/domain/counting/dilutionRange';
@@ -12,13 +12,13 @@ import type {
   Selection,
 } from '@/domain/counting/selectDilutions';
 import type {
+  DilutionDecision,
   DilutionSeries,
-  DilutionVerdict,
   SeriesDilution,
 } from '@/domain/counting/types';
 import { formatCountableLimits, type Limits } from '@/domain/limits';
 
-type Explanation = Pick<DilutionVerdict, 'label' | 'reason'>;
+type Explanation = Pick<DilutionDecision, 'label' | 'reason'>;
 
 const explainFirstWeighted = (
   dilution: SeriesDilution,
@@ -71,7 +71,7 @@ const explainExcluded = (
   selection: Selection,
   limits: Limits,
 ): Explanation => {
-  if (!isPresent(dilution)) {
+  if (!isDilutionPresent(dilution)) {
     return { label: 'Spreader', reason: 'No plate could be counted' };
   }
   if (isOverRange(dilution, limits)) {
@@ -111,11 +111,11 @@ const listPlateReasons = (
   });
 
 /** Explains `selection` for each dilution of `series`, in order. */
-export const listVerdicts = (
+export const listDecisions = (
   series: DilutionSeries,
   selection: Selection,
   limits: Limits,
-): DilutionVerdict[] =>
+): DilutionDecision[] =>
   series.dilutions.map(dilution => {
     const isKept =
       selection.branch !== 'repeat' && selection.kept.includes(dilution);
