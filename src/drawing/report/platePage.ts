@@ -15,8 +15,8 @@ import { PAGE_WIDTH, renderPage } from './page';
 import { type DrawingContext, drawText } from './text';
 
 const PAGE_WIDTH_PX = 1800;
-/** Marks are drawn as at this zoom, which keeps most of their numbers visible. */
-const PHOTO_ZOOM = 3;
+/** Marks are drawn as at this zoom, which leaves room for their numbers. */
+const PHOTO_ZOOM = 2;
 const MAX_PHOTO_HEIGHT = 2 * PAGE_WIDTH;
 const CAPTION_PADDING = 10;
 const CAPTION_COLUMN = {

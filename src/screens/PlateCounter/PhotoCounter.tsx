@@ -1,10 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import {
-  ActivityIndicator,
-  type LayoutChangeEvent,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 
 import { DockedPanel } from '@/components/DockedPanel';
@@ -59,7 +54,7 @@ export const PhotoCounter = ({
   const photo = usePhotoImage(photoPath);
   const search = useColonySearch(reading, marking.addSuggestions);
   const outline = useOutlineMode(reading);
-  const [viewSize, setViewSize] = useState<Size>();
+  const [areaSize, setAreaSize] = useState<Size>();
   const isSearching = search.state.status !== 'idle';
   const zoomableMode = isSearching ? 'view' : 'mark';
   const mode = outline.isAdjusting ? 'outline' : zoomableMode;
@@ -67,15 +62,23 @@ export const PhotoCounter = ({
   useBackButton(isSearching, search.endSearch);
   useBackButton(outline.isAdjusting, outline.stopAdjusting);
 
-  const measureView = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    setViewSize({
-      width: layout.width,
-      height: Math.max(1, layout.height - TOOLBAR_HEIGHT_DP),
-    });
+  const toolbarHeight = mode === 'mark' ? TOOLBAR_HEIGHT_DP : 0;
+  const viewSize = useMemo(
+    () =>
+      areaSize && {
+        width: areaSize.width,
+        height: Math.max(1, areaSize.height - toolbarHeight),
+      },
+    [areaSize, toolbarHeight],
+  );
 
   return (
     <>
-      <View testID="photo-area" onLayout={measureView} style={styles.photoArea}>
+      <View
+        testID="photo-area"
+        onLayout={event => setAreaSize(event.nativeEvent.layout)}
+        style={styles.photoArea}
+      >
         {photo.status === 'loading' && (
           <ActivityIndicator
             aria-label="Opening the photo"

@@ -54,6 +54,7 @@ const createStyles = ({ colors, radius, size, spacing }: Theme) =>
     },
     value: { alignItems: 'center', justifyContent: 'center', minHeight: 24 },
     fill: { flexGrow: 1, flexShrink: 1 },
+    note: { paddingHorizontal: 3 },
     caret: {
       width: 2,
       height: 24,
@@ -129,6 +130,7 @@ export const PlateCell = memo(
               variant="caption"
               align="center"
               color={isInProgress ? 'warning' : 'textTertiary'}
+              style={styles.note}
             >
               {note}
             </AppText>

@@ -19,7 +19,7 @@ import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useStyles } from '@/hooks/useTheme';
 import { useAppDispatch } from '@/store/hooks';
-import { deleteSample } from '@/store/thunks/samples';
+import { deleteSample, openSample } from '@/store/thunks/samples';
 import type { Theme } from '@/theme/theme';
 import { formatShortDate } from '@/utils/dates';
 import { formatQuantity, joinWithDots } from '@/utils/text';
@@ -96,6 +96,12 @@ export const SampleRow = memo(
       formatShortDate(sample.createdAt),
     );
 
+    // Loading first lets the next screen render once, with its content.
+    const showSample = async (): Promise<void> => {
+      await dispatch(openSample(sample.id));
+      navigation.navigate('SampleDetail', { sampleId: sample.id });
+    };
+
     const requestDeletion = async (): Promise<void> => {
       swipeable.current?.close();
       if (await confirmDeletion()) {
@@ -129,9 +135,7 @@ export const SampleRow = memo(
           aria-label={describeSample(sample, subtitle)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => void requestDeletion()}
-          onPress={() =>
-            navigation.navigate('SampleDetail', { sampleId: sample.id })
-          }
+          onPress={() => void showSample()}
         >
           <Card style={styles.card}>
             {plate && <PlateThumbnail plate={plate} size={44} />}
