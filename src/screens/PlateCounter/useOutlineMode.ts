@@ -17,6 +17,7 @@ type Offer =
 export const useOutlineMode = ({
   sector,
   marks,
+  countMethod,
 }: PlateReading): OutlineMode => {
   const [isAdjusting, setIsAdjusting] = useState(false);
   const isCountedBySector = sector > 1 && marks.length > 0;
@@ -33,7 +34,8 @@ export const useOutlineMode = ({
 
   return {
     isAdjusting,
-    isOffered: offer.status === 'shown' && sector > 1,
+    isOffered:
+      offer.status === 'shown' && sector > 1 && countMethod === 'marked',
     startAdjusting: () => {
       setIsAdjusting(true);
       setOffer({ status: 'finished' });
