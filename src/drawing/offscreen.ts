@@ -66,5 +66,5 @@ export const drawScaledImage = (
     Skia.XYWHRect(0, 0, image.width(), image.height()),
     target,
     FilterMode.Linear,
-    MipmapMode.Linear,
+    MipmapMode.Nearest,
   );
