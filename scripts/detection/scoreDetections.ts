@@ -1,6 +1,7 @@
 /** Scores the output of `detect:colonies` against a manifest of labels. */
 import { readFileSync } from 'node:fs';
 
+import { getMedian } from '@/domain/detection/median';
 import { STANDARD_LIMITS } from '@/domain/limits';
 import type { Size } from '@/domain/plate/geometry';
 import { sumValues } from '@/utils/math';
@@ -8,7 +9,6 @@ import { sumValues } from '@/utils/math';
 import {
   countCorrections,
   type DetectionsByPhoto,
-  getMedian,
   type Label,
 } from './scoring';
 

@@ -3,6 +3,7 @@ import {
   DEFAULT_CANDIDATE_FILTER,
   filterCandidates,
 } from '@/domain/detection/filterCandidates';
+import { getMedian } from '@/domain/detection/median';
 import { detectDish } from '@/services/detection/detectDish';
 import { findColonies } from '@/services/detection/findColonies';
 
@@ -11,10 +12,7 @@ import {
   generatePlate,
 } from '../../../dev/demo/generatePlate';
 import { createNodeInferenceEngine } from '../../../dev/inference/nodeInferenceEngine';
-import {
-  countCorrections,
-  getMedian,
-} from '../../../scripts/detection/scoring';
+import { countCorrections } from '../../../scripts/detection/scoring';
 import { decodePlate } from './decodePlate';
 
 const SQUARE_SIZE = { width: 1200, height: 1200 };

@@ -6,6 +6,7 @@ import {
   type PhotoBounds,
 } from './modelLayout';
 import { pickPeaks } from './peaks';
+import { penalizeSmallPeaks } from './sizePenalty';
 
 export const DISH_DIAMETER_MM = 90;
 
@@ -28,8 +29,7 @@ export const extractCandidates = (
   output: Float32Array,
   photoBounds: PhotoBounds,
 ): Candidate[] =>
-  pickPeaks(output)
-    .filter(isInsideDish)
+  penalizeSmallPeaks(pickPeaks(output).filter(isInsideDish))
     .map(peak => ({
       x: (peak.x - photoBounds.x) / photoBounds.width,
       y: (peak.y - photoBounds.y) / photoBounds.height,

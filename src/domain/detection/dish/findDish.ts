@@ -51,6 +51,10 @@ const findCircles = (
 const scoreFit = ({ rim, support }: RimFit): number =>
   support * rim.radius ** RADIUS_PREFERENCE_EXPONENT;
 
+/**
+ * Returns the outer flank of the outermost edge, a few percent beyond the rim.
+ * That margin keeps colonies at the wall inside an imperfectly centred outline.
+ */
 const expandToOuterWall = (field: EdgeField, { rim, support }: RimFit): Rim => {
   for (
     let radius = rim.radius * MAX_WALL_RATIO;
