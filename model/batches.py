@@ -30,21 +30,16 @@ class TileStream(IterableDataset):
 
 
 class TileBuffer:
-    """A ring buffer on the training device, which consumes tiles faster than the CPU makes them."""
+    """A ring buffer, because training consumes tiles faster than the workers make them."""
 
-    def __init__(
-        self, photos: list[Photo], capacity: int, worker_count: int, device: torch.device
-    ) -> None:
+    def __init__(self, photos: list[Photo], capacity: int, worker_count: int) -> None:
         pixel_shape = (capacity, TILE_SIZE_PX, TILE_SIZE_PX, 3)
         target_shape = (capacity, 3, TARGET_SIZE_PX, TARGET_SIZE_PX)
-        self.pixels = torch.empty(pixel_shape, dtype=torch.uint8, device=device)
-        self.targets = torch.empty(target_shape, dtype=torch.float16, device=device)
+        self.pixels = torch.empty(pixel_shape, dtype=torch.uint8)
+        self.targets = torch.empty(target_shape, dtype=torch.float16)
         self.tile_count = 0
         self.lock = threading.Lock()
-        is_cuda = device.type == "cuda"
-        self.chunks = iter(
-            DataLoader(TileStream(photos), CHUNK_SIZE, num_workers=worker_count, pin_memory=is_cuda)
-        )
+        self.chunks = iter(DataLoader(TileStream(photos), CHUNK_SIZE, num_workers=worker_count))
         self._store_chunk(*next(self.chunks))
         threading.Thread(target=self._store_remaining_chunks, daemon=True).start()
 
@@ -53,11 +48,10 @@ class TileBuffer:
             self._store_chunk(pixels, targets)
 
     def _store_chunk(self, pixels: Tensor, targets: Tensor) -> None:
-        device = self.pixels.device
         with self.lock:
-            indices = (self.tile_count + torch.arange(CHUNK_SIZE, device=device)) % len(self.pixels)
-            self.pixels[indices] = pixels.to(device, non_blocking=True)
-            self.targets[indices] = targets.to(device, non_blocking=True)
+            indices = (self.tile_count + torch.arange(CHUNK_SIZE)) % len(self.pixels)
+            self.pixels[indices] = pixels
+            self.targets[indices] = targets
             self.tile_count += CHUNK_SIZE
 
     def sample_batch(self, batch_size: int, crop_size_px: int) -> tuple[Tensor, Tensor]:
@@ -67,7 +61,7 @@ class TileBuffer:
         top, left = row * OUTPUT_STRIDE, column * OUTPUT_STRIDE
         with self.lock:
             available_count = min(self.tile_count, len(self.pixels))
-            indices = torch.randint(available_count, (batch_size,), device=self.pixels.device)
+            indices = torch.randint(available_count, (batch_size,))
             pixels = self.pixels[indices, top : top + crop_size_px, left : left + crop_size_px]
             targets = self.targets[indices, :, row : row + cell_count, column : column + cell_count]
         axes = [axis for axis in (1, 2) if torch.rand(()) < 0.5]
@@ -79,11 +73,11 @@ class TileBuffer:
 
 def augment_colors(pixels: Tensor) -> Tensor:
     """Return `pixels` as NCHW images (0 to 1) with random hue, polarity, contrast and exposure."""
-    images = pixels.permute(0, 3, 1, 2).float() / 255
+    images = pixels.permute(0, 3, 1, 2).contiguous() / 255
 
     def sample_uniform(low: float, high: float, channel_count: int = 1) -> Tensor:
         shape = (len(images), channel_count, 1, 1)
-        return low + (high - low) * torch.rand(shape, device=images.device)
+        return low + (high - low) * torch.rand(shape)
 
     def sample_condition(probability: float) -> Tensor:
         return (sample_uniform(0, 1) < probability).float()
@@ -92,9 +86,15 @@ def augment_colors(pixels: Tensor) -> Tensor:
     images = images.lerp(images.flip(1), sample_condition(0.12))
     gray = images.mean(dim=1, keepdim=True)
     images = images.lerp(gray, sample_condition(0.5) * sample_uniform(-0.3, 0.5))
-    images = images.lerp(1 - images, sample_condition(0.12))
+    images = images.lerp(1 - images, sample_condition(0.06))
     images = images.lerp(
         sample_uniform(0.2, 0.9, 3), sample_condition(0.25) * sample_uniform(0, 0.45)
     )
     images = images.clamp(1e-4, 1) ** sample_uniform(-0.3, 0.3).exp()
-    return (images * sample_uniform(0.7, 1.12) * sample_uniform(0.92, 1.08, 3)).clamp(0, 1)
+    images = images * (sample_uniform(0.7, 1.12) * sample_uniform(0.92, 1.08, 3))
+    # Exposing for dark agar clips the colonies and the wall.
+    clipping_gain = (sample_uniform(0.4, 0.65) / images.mean(dim=(1, 2, 3), keepdim=True)).clamp(
+        1, 2.2
+    )
+    images = images * clipping_gain ** sample_condition(0.2)
+    return images.clamp(0, 1).contiguous(memory_format=torch.channels_last)

@@ -1,7 +1,7 @@
 """Training tiles, cut from labelled photos or synthesized, and their targets."""
 
 import json
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 
 import cv2
@@ -10,16 +10,24 @@ from numpy.random import Generator
 from numpy.typing import NDArray
 
 from synthesis.colonies import Colony
-from synthesis.dish import simulate_camera
-from synthesis.drawing import TILE_SIZE_PX, FloatArray, Scene, sample_log_uniform
+from synthesis.dish import sample_agar_color, simulate_camera
+from synthesis.drawing import (
+    TILE_SIZE_PX,
+    FloatArray,
+    Scene,
+    sample_log_uniform,
+    sample_matter_color,
+)
 from synthesis.plate import draw_artifacts, synthesize_tile
 
 OUTPUT_STRIDE = 2
 TARGET_SIZE_PX = TILE_SIZE_PX // OUTPUT_STRIDE
 PHOTO_WIDTH_PX = 1152
-PHOTO_PROBABILITY = 0.36
+PHOTO_PROBABILITY = 0.48
 # The dataset's boxes are loose: a colony fills about this fraction of its labelled radius.
 LABEL_RADIUS_FACTOR = 0.7
+# Colonies differ from blood agar mostly in green and blue.
+COLONY_CHANNEL_WEIGHTS = np.array([0.2, 0.5, 0.3])
 
 
 @dataclass(frozen=True)
@@ -45,12 +53,25 @@ def load_training_photos(data_directory: Path) -> list[Photo]:
     return photos
 
 
+def recolor_scene(source: Scene) -> Scene:
+    """Return a photo of blood agar in the colours of another medium, front-lit or backlit."""
+    rng = source.rng
+    is_backlit = rng.random() < 0.5
+    scene = replace(source, agar_color=sample_agar_color(rng, is_backlit), is_backlit=is_backlit)
+    brightness = (source.image - source.agar_color) @ COLONY_CHANNEL_WEIGHTS
+    tint = (sample_matter_color(scene, 0.3) - scene.agar_color) * rng.uniform(2.5, 4.5)
+    scene.image = np.clip(scene.agar_color + brightness[..., None] * tint, 0, 1).astype(np.float32)
+    return scene
+
+
 def crop_photo(rng: Generator, photo: Photo) -> tuple[NDArray[np.uint8], list[Colony]]:
     """Return a rotated and scaled tile of `photo`; some tiles get synthetic artifacts."""
     scale = sample_log_uniform(rng, 0.75, 1) if rng.random() < 0.7 else rng.uniform(0.55, 1.4)
-    center = rng.uniform(0.2, 0.8, 2) * PHOTO_WIDTH_PX
+    center = rng.uniform(0.15, 0.85, 2) * PHOTO_WIDTH_PX
     matrix = cv2.getRotationMatrix2D(tuple(center), rng.uniform(0, 360), scale)
-    matrix[:, 2] += TILE_SIZE_PX / 2 - center
+    if rng.random() < 0.3:
+        matrix[0] *= rng.uniform(0.82, 1)  # The foreshortening of a tilted camera.
+    matrix[:, 2] = TILE_SIZE_PX / 2 - matrix[:, :2] @ center
     pixels = cv2.warpAffine(photo.pixels, matrix, (TILE_SIZE_PX, TILE_SIZE_PX))
     positions = photo.colonies[:, :2] @ matrix[:, :2].T + matrix[:, 2]
     colonies = [
@@ -58,11 +79,14 @@ def crop_photo(rng: Generator, photo: Photo) -> tuple[NDArray[np.uint8], list[Co
         for (x, y), radius_px in zip(positions, photo.colonies[:, 2], strict=True)
         if min(x, y) >= 0 and max(x, y) < TILE_SIZE_PX
     ]
-    if rng.random() < 0.35:
+    if rng.random() < 0.38:
         image = pixels.astype(np.float32) / 255
         agar_color = np.median(photo.pixels[::32, ::32], axis=(0, 1)) / 255
-        draw_artifacts(Scene(rng, image, np.ones_like(image[..., 0]), agar_color, is_backlit=False))
-        pixels = simulate_camera(rng, image)
+        scene = Scene(rng, image, np.ones_like(image[..., 0]), agar_color, is_backlit=False)
+        if rng.random() < 0.55:
+            scene = recolor_scene(scene)
+        draw_artifacts(scene)
+        pixels = simulate_camera(rng, scene.image)
     return pixels, colonies
 
 
@@ -71,7 +95,7 @@ def build_targets(colonies: list[Colony], has_exact_sizes: bool) -> FloatArray:
     targets = np.zeros((3, TARGET_SIZE_PX, TARGET_SIZE_PX), np.float32)
     cell_centers_px = (np.arange(TARGET_SIZE_PX) + 0.5) * OUTPUT_STRIDE - 0.5
     for x, y, radius_px in colonies:
-        sigma_px = max(1.7, 0.9 * radius_px**0.5)
+        sigma_px = 1.6 + 0.14 * radius_px
         rows, columns = (
             slice(*np.searchsorted(cell_centers_px, (value - 3 * sigma_px, value + 3 * sigma_px)))
             for value in (y, x)

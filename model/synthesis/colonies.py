@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 import numpy as np
 from numpy.random import Generator
+from numpy.typing import NDArray
 
 from synthesis.drawing import (
     GRID_X,
@@ -19,8 +20,9 @@ from synthesis.drawing import (
 )
 from synthesis.morphology import Morphology
 
-MIN_RADIUS_PX = 1.6
+MIN_RADIUS_PX = 1.5
 MAX_RADIUS_PX = 105
+CROWDED_PLATE_PROBABILITY = 0.12
 
 
 class Colony(NamedTuple):
@@ -31,11 +33,13 @@ class Colony(NamedTuple):
     radius_px: float
 
 
-def place_colonies(scene: Scene, morphology: Morphology, existing: list[Colony]) -> list[Colony]:
-    """Return new colonies on the agar. Some touch, but none hides the centre of another."""
-    rng = scene.rng
-    max_count = min(140, 0.2 * (TILE_SIZE_PX / morphology.radius_px) ** 2)
-    size_spread, cluster_probability = rng.uniform(0.05, 0.35), rng.uniform(0, 0.4)
+def place_colonies(
+    rng: Generator, morphology: Morphology, region: NDArray[np.bool], existing: list[Colony]
+) -> list[Colony]:
+    """Return new colonies in `region`. Some touch, but none hides the centre of another."""
+    count_limit = 500 if rng.random() < CROWDED_PLATE_PROBABILITY else 140
+    max_count = min(count_limit, 0.2 * (TILE_SIZE_PX / morphology.radius_px) ** 2)
+    size_spread, cluster_probability = rng.uniform(0.05, 0.4), sample_log_uniform(rng, 0.04, 0.7)
     colonies = list(existing)
     for _ in range(int(sample_log_uniform(rng, max(1, max_count / 50), max_count))):
         radius_px = morphology.radius_px * rng.lognormal(0, size_spread)
@@ -43,17 +47,13 @@ def place_colonies(scene: Scene, morphology: Morphology, existing: list[Colony])
         x, y = rng.uniform(0, TILE_SIZE_PX, 2).tolist()
         if colonies and rng.random() < cluster_probability:
             neighbor = colonies[rng.integers(len(colonies))]
-            distance_px = (radius_px + neighbor.radius_px) * rng.uniform(0.45, 1.15)
+            distance_px = (radius_px + neighbor.radius_px) * rng.uniform(0.35, 1.1)
             angle = rng.uniform(0, 2 * np.pi)
             x = neighbor.x + distance_px * float(np.cos(angle))
             y = neighbor.y + distance_px * float(np.sin(angle))
         colony = Colony(x, y, radius_px)
         is_inside_tile = min(x, y) >= 0 and max(x, y) < TILE_SIZE_PX
-        if (
-            is_inside_tile
-            and scene.agar_mask[int(y), int(x)] > 0.9
-            and _is_distinct(colony, colonies)
-        ):
+        if is_inside_tile and region[int(y), int(x)] and _is_distinct(colony, colonies):
             colonies.append(colony)
     return colonies[len(existing) :]
 
@@ -61,7 +61,7 @@ def place_colonies(scene: Scene, morphology: Morphology, existing: list[Colony])
 def _is_distinct(colony: Colony, others: list[Colony]) -> bool:
     for other in others:
         smaller_px, larger_px = sorted((colony.radius_px, other.radius_px))
-        min_distance_px = max(4.5, larger_px - 0.2 * smaller_px)
+        min_distance_px = max(4.5, larger_px - 0.3 * smaller_px)
         if (colony.x - other.x) ** 2 + (colony.y - other.y) ** 2 < min_distance_px**2:
             return False
     return True
@@ -82,7 +82,7 @@ def _compute_relative_distance(
         # A colony inside the agar is one lens seen from any side, or several joined lenses.
         lenses = []
         for _ in range(rng.choice([1, 1, 1, 1, 2, 3])):
-            aspect_ratio = rng.uniform(1, 2.6)
+            aspect_ratio = sample_log_uniform(rng, 1, 2.6)
             sine = np.abs(np.sin(angles + rng.uniform(0, np.pi)))
             lenses.append(aspect_ratio**0.6 / (1 + (aspect_ratio - 1) * sine**1.3))
         outline *= np.max(lenses, axis=0)
@@ -93,8 +93,9 @@ def draw_colonies(scene: Scene, morphology: Morphology, colonies: list[Colony]) 
     """Draw `colonies` as one layer, so that those that touch merge."""
     rng = scene.rng
     body, centers, height, glints, halos = np.zeros((5, TILE_SIZE_PX, TILE_SIZE_PX), np.float32)
-    lights = rng.uniform(-0.5, 0.5, (rng.choice([1, 1, 2, 3]), 2)).tolist()
+    lights = rng.uniform(-0.7, 0.7, (rng.choice([1, 1, 2, 3]), 2)).tolist()
     glint_radius, halo_radius = rng.uniform(0.06, 0.22), rng.uniform(1.4, 2.5)
+    glint_elongation = sample_log_uniform(rng, 1, 3)
     min_density = rng.uniform(0.55, 1)
     for x, y, radius_px in colonies:
         extent_px = radius_px * (3 if morphology.halo_strength else 1.9) + 3
@@ -116,7 +117,7 @@ def draw_colonies(scene: Scene, morphology: Morphology, colonies: list[Colony]) 
         if morphology.halo_strength:
             halos[window] += apply_smoothstep((halo_radius - np.hypot(offset_x, offset_y)) / 0.8)
         for light_x, light_y in lights if morphology.glint_strength else []:
-            light_distance = np.hypot(offset_x - light_x, offset_y - light_y)
+            light_distance = np.hypot((offset_x - light_x) / glint_elongation, offset_y - light_y)
             glints[window] += apply_smoothstep((glint_radius - light_distance) * radius_px / 2)
 
     if morphology.halo_strength:
@@ -140,7 +141,7 @@ def draw_colonies(scene: Scene, morphology: Morphology, colonies: list[Colony]) 
         )
     if morphology.relief_strength:
         slope_y, slope_x = np.gradient(apply_blur(height, 0.8))
-        shading = -2 * (slope_x * lights[0][0] + slope_y * lights[0][1]) * scene.agar_mask
+        shading = -1.5 * (slope_x * lights[0][0] + slope_y * lights[0][1]) * scene.agar_mask
         scene.image *= 1 + morphology.relief_strength * shading[..., None]
     if morphology.glint_strength:
         blend_color(scene.image, 1, np.minimum(glints, 1) * morphology.glint_strength)

@@ -20,10 +20,10 @@ from synthesis.drawing import (
 )
 
 
-def _create_region(scene: Scene, edge_width_px: float) -> FloatArray:
+def _create_region(scene: Scene, edge_width_px: float, max_radius_px: float = 320) -> FloatArray:
     rng = scene.rng
     x, y = rng.uniform(60, TILE_SIZE_PX - 60, 2).tolist()
-    radius_px = rng.uniform(80, 320)
+    radius_px = rng.uniform(0.25, 1) * max_radius_px
     distance_px = np.hypot(GRID_X - x, GRID_Y - y) + rng.uniform(20, 60) * create_noise(rng, 150, 4)
     return apply_smoothstep((radius_px - distance_px) / edge_width_px) * scene.agar_mask
 
@@ -34,17 +34,17 @@ def _sample_positions(scene: Scene, density: FloatArray, attempt_count: int) -> 
     return positions[scene.rng.random(attempt_count) < density[rows, columns]]
 
 
-def draw_turbidity(scene: Scene, contrast: float) -> None:
+def draw_turbidity(scene: Scene, contrast: float, opacity: float) -> None:
     """Draw incompletely mixed sample: an opaque region, or streaks."""
     rng = scene.rng
     alpha = _create_region(scene, sample_log_uniform(rng, 8, 200))
-    streaks = warp_field(rng, create_noise(rng, rng.uniform(15, 90), 4), 140, rng.uniform(10, 70))
+    streaks = warp_field(rng, create_noise(rng, rng.uniform(15, 90), 4), 140, rng.uniform(3, 55))
     if rng.random() < 0.4:
         filaments = np.exp(-np.abs(streaks) * rng.uniform(1.5, 6))
         alpha *= apply_blur(filaments, 1) * np.clip(0.4 + 0.3 * create_noise(rng, 50, 2), 0, 1)
     else:
-        alpha *= np.clip(0.8 + streaks * sample_log_uniform(rng, 0.02, 0.25), 0, 1)
-    blend_color(scene.image, sample_matter_color(scene, contrast), alpha)
+        alpha *= np.clip(rng.uniform(0.5, 0.9) + streaks * rng.uniform(0.02, 0.25), 0, 1)
+    blend_color(scene.image, sample_matter_color(scene, contrast), alpha * opacity)
 
 
 def draw_precipitate(scene: Scene, contrast: float) -> None:
@@ -53,12 +53,23 @@ def draw_precipitate(scene: Scene, contrast: float) -> None:
     region = _create_region(scene, rng.uniform(60, 300))
     grain_size_px = sample_log_uniform(rng, 2.2, 13)
     grains = warp_field(
-        rng, create_noise(rng, grain_size_px, 2), 130, sample_log_uniform(rng, 3, 50)
+        rng, create_noise(rng, grain_size_px, 2), 130, sample_log_uniform(rng, 2, 35)
     )
-    threshold = rng.uniform(0, 1.2) + (1 - region) * rng.uniform(0, 1.8)
+    threshold = rng.uniform(0.2, 1.6) + (1 - region) * rng.uniform(0, 1.8)
     threshold += rng.uniform(0, 0.4) * create_noise(rng, 40)
     alpha = apply_smoothstep((grains - threshold) / rng.uniform(0.6, 2.8))
     alpha = apply_blur(alpha, rng.uniform(0.5, 1.3)) * region ** rng.uniform(0.4, 1.2)
+    blend_color(scene.image, sample_matter_color(scene, contrast), alpha)
+
+
+def draw_curds(scene: Scene, contrast: float) -> None:
+    """Draw a patch of coagulated sample: rounded lumps with narrow gaps between them."""
+    rng = scene.rng
+    region = _create_region(scene, rng.uniform(40, 140), max_radius_px=170)
+    lumps = warp_field(rng, create_noise(rng, rng.uniform(7, 24)), 70, rng.uniform(2, 14))
+    threshold = rng.uniform(0.3, 0.9) + (1 - region)
+    alpha = apply_smoothstep((np.abs(lumps) - threshold) / rng.uniform(0.5, 1.6))
+    alpha = apply_blur(alpha, rng.uniform(0.8, 1.8)) * region
     blend_color(scene.image, sample_matter_color(scene, contrast), alpha)
 
 
@@ -72,7 +83,7 @@ def _create_fragments(scene: Scene, positions: FloatArray, radius_px: float) -> 
         corners = (position + shape * radius_px * rng.lognormal(0, 0.4)) * supersampling
         cv2.fillPoly(mask, [corners.astype(np.int32)], int(rng.integers(70, 256)))
     fragments = cv2.resize(mask, (TILE_SIZE_PX, TILE_SIZE_PX), interpolation=cv2.INTER_AREA)
-    return apply_blur(fragments, rng.uniform(0.4, 0.9))
+    return apply_blur(fragments, sample_log_uniform(rng, 0.4, 1.3))
 
 
 def draw_food_particles(scene: Scene, contrast: float) -> None:
@@ -83,10 +94,10 @@ def draw_food_particles(scene: Scene, contrast: float) -> None:
     color = (
         rng.uniform(0, (0.5, 0.3, 0.1)) if is_pigmented else sample_matter_color(scene, contrast)
     )
-    particle_count = sample_log_uniform(rng, 60, 1500)
+    particle_count = sample_log_uniform(rng, 150, 2000)
     for radius_px, fraction in (
         (rng.uniform(1, 2.2), 1),
-        (rng.uniform(2.5, 7), rng.uniform(0, 0.06)),
+        (rng.uniform(2.5, 7), rng.uniform(0, 0.05 if is_pigmented else 0.01)),
     ):
         positions = _sample_positions(scene, region, int(particle_count * fraction))
         blend_color(scene.image, color, _create_fragments(scene, positions, radius_px))
@@ -95,7 +106,7 @@ def draw_food_particles(scene: Scene, contrast: float) -> None:
 def draw_dust(scene: Scene) -> None:
     """Draw specks, fibres and scratches on the plastic."""
     rng = scene.rng
-    positions = rng.uniform(0, TILE_SIZE_PX, (int(sample_log_uniform(rng, 3, 150)), 2))
+    positions = rng.uniform(0, TILE_SIZE_PX, (int(sample_log_uniform(rng, 6, 200)), 2))
     specks = _create_fragments(scene, positions, rng.uniform(0.5, 1.4))
     fibres = create_mask()
     for _ in range(int(sample_log_uniform(rng, 0.4, 12))):
@@ -104,7 +115,10 @@ def draw_dust(scene: Scene) -> None:
         points = (rng.uniform(0, TILE_SIZE_PX, 2) + path).astype(np.int32)
         cv2.polylines(fibres, [points], False, int(rng.integers(30, 180)), 1, cv2.LINE_AA)
     alpha = np.maximum(specks, apply_blur(fibres, 0.6)) * rng.uniform(0.25, 1)
-    blend_color(scene.image, 0.1 if scene.is_backlit and rng.random() < 0.85 else 0.9, alpha)
+    gray_level = 0.1 if scene.is_backlit and rng.random() < 0.85 else 0.9
+    is_behind_agar = rng.random() < 0.35
+    color = sample_matter_color(scene, 0.35) if is_behind_agar else gray_level
+    blend_color(scene.image, color, alpha)
 
 
 def draw_bubbles(scene: Scene) -> None:

@@ -36,7 +36,8 @@ def sample_matter_color(scene: Scene, contrast: float) -> FloatArray:
     """Return the colour of unpigmented matter that differs from the agar by about `contrast`."""
     rng = scene.rng
     if scene.is_backlit:
-        direction = -np.array([rng.uniform(0.2, 0.9), rng.uniform(0.55, 0.95), 1])
+        red = rng.uniform(-0.1, 1)
+        direction = -np.array([red, red + (1 - red) * rng.uniform(0.15, 0.7), 1])
     else:
         direction = np.array([1, rng.uniform(0.6, 1.05), rng.uniform(-0.3, 1.05)])
     return np.clip(scene.agar_color + contrast * direction, 0, 1.1).astype(np.float32)

@@ -41,26 +41,34 @@ def draw_inkjet_text(scene: Scene) -> None:
     """Draw lines of dot-matrix text, whose dots are the size of small colonies."""
     rng = scene.rng
     mask = create_mask()
-    pitch_px = sample_log_uniform(rng, 2.4, 6.5)
-    dot_radius_px = pitch_px * rng.uniform(0.25, 0.55)
+    pitch_px = rng.uniform(2.6, 6)
+    dot_radius_px = pitch_px * rng.uniform(0.3, 0.6)
     fraction_bits = 4
     subpixel_scale = 1 << fraction_bits
+    # Missing dots and wide columns isolate dots, as punctuation and diagonal strokes do.
+    dropout_probability = rng.uniform(0, 0.35)
+    spacing_px = np.array([pitch_px * rng.uniform(1, 1.5), pitch_px])
     top_px = 170.0
-    for _ in range(rng.integers(1, 5)):
+    for _ in range(rng.integers(2, 6)):
         row_count = int(rng.choice([7, 7, 8, 9, 14]))
         dots = np.zeros((row_count + 3, int(TILE_SIZE_PX / pitch_px)), np.uint8)
         origin = (int(rng.integers(0, 25)), row_count)
         text = _sample_text(rng, int(rng.integers(5, 26)))
-        cv2.putText(dots, text, origin, cv2.FONT_HERSHEY_SIMPLEX, row_count / 24, 255)
-        centers = np.argwhere(dots > 100)[:, ::-1] * pitch_px + (0, top_px)
+        thickness = 1 + row_count // 14
+        cv2.putText(dots, text, origin, cv2.FONT_HERSHEY_SIMPLEX, row_count / 24, 255, thickness)
+        is_printed = (dots > 100) & (rng.random(dots.shape) > dropout_probability)
+        centers = np.argwhere(is_printed)[:, ::-1] * spacing_px + (0, top_px)
         centers += rng.normal(0, pitch_px * rng.uniform(0.02, 0.14), centers.shape)
         radius = int(dot_radius_px * subpixel_scale)
         for center in (centers * subpixel_scale).astype(int).tolist():
             cv2.circle(mask, center, radius, 255, cv2.FILLED, cv2.LINE_AA, fraction_bits)
         top_px += (row_count + 2) * pitch_px
-    alpha = _transform_randomly(rng, apply_blur(mask, sample_log_uniform(rng, 0.4, 1.6)))
-    wear = np.clip(rng.uniform(0.25, 0.95) + rng.uniform(0, 0.2) * create_noise(rng, 25), 0, 1)
-    blend_color(scene.image, scene.agar_color.mean() * rng.uniform(0.1, 0.35, 3), alpha * wear)
+    alpha = _transform_randomly(rng, apply_blur(mask, sample_log_uniform(rng, 0.3, 1.4)))
+    wear = np.clip(rng.uniform(0.4, 1.2) + rng.uniform(0, 0.2) * create_noise(rng, 25), 0, 1)
+    ink_color = scene.agar_color.mean() * (
+        rng.uniform(0.05, 0.35) + rng.uniform(0, (0.1, 0.1, 0.2))
+    )
+    blend_color(scene.image, ink_color, alpha * wear)
 
 
 def draw_marker_writing(scene: Scene) -> None:

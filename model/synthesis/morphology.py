@@ -11,8 +11,8 @@ type ColonyForm = Literal["circular", "spreading", "embedded"]
 
 RADIUS_RANGES_PX: dict[ColonyForm, tuple[float, float]] = {
     "circular": (2.4, 24),
-    "spreading": (14, 75),
-    "embedded": (1.8, 9),
+    "spreading": (13, 70),
+    "embedded": (1.9, 10),
 }
 # Tetrazolium red, violet, chromogenic blue and green, black, yellow and white.
 PIGMENT_COLORS = np.array(
@@ -36,6 +36,8 @@ class Morphology:
     radius_px: float
     color: FloatArray
     opacity: float
+    contrast: float
+    """The largest difference from the agar in any channel."""
     edge_width: float
     raggedness: float
     radial_density: FloatArray
@@ -48,8 +50,8 @@ class Morphology:
     halo_strength: float
 
 
-def sample_morphology(scene: Scene, form: ColonyForm, debris_contrast: float) -> Morphology:
-    """Return a species that is visible on `scene` among debris of `debris_contrast`."""
+def sample_morphology(scene: Scene, form: ColonyForm) -> Morphology:
+    """Return a species that is visible on the agar of `scene`."""
     rng = scene.rng
 
     def sample_optional(probability: float, low: float, high: float) -> float:
@@ -57,12 +59,12 @@ def sample_morphology(scene: Scene, form: ColonyForm, debris_contrast: float) ->
 
     radius_px = sample_log_uniform(rng, *RADIUS_RANGES_PX[form])
     # A large colony stays visible at a lower contrast than a small one.
-    min_contrast = max(0.025 + 0.3 / radius_px, debris_contrast * rng.uniform(0.9, 1.4))
-    contrast = sample_log_uniform(rng, min_contrast, max(0.75, min_contrast))
+    min_contrast = (0.1 if form == "embedded" else 0.022) + 0.2 / radius_px
+    contrast = sample_log_uniform(rng, min_contrast, 0.75)
     opacity = rng.uniform(min(0.15 + 1.3 * contrast, 0.95), 1)
     color = sample_matter_color(scene, contrast / opacity)
     pigment = np.clip(rng.choice(PIGMENT_COLORS) / 255 + rng.normal(0, 0.06, 3), 0, 1)
-    if rng.random() < 0.25 and np.abs(pigment - scene.agar_color).max() * opacity > min_contrast:
+    if rng.random() < 0.2 and np.abs(pigment - scene.agar_color).max() * opacity > min_contrast:
         color = pigment
 
     distances = np.linspace(0, 1, 12)
@@ -77,6 +79,7 @@ def sample_morphology(scene: Scene, form: ColonyForm, debris_contrast: float) ->
         radius_px=radius_px,
         color=color,
         opacity=opacity,
+        contrast=float(np.abs(color - scene.agar_color).max() * opacity),
         edge_width=sample_log_uniform(rng, 0.03, 0.6),
         raggedness=sample_log_uniform(rng, 0.008, 0.04 if form == "circular" else 0.14),
         radial_density=np.clip(radial_density, 0, 1),
@@ -84,6 +87,6 @@ def sample_morphology(scene: Scene, form: ColonyForm, debris_contrast: float) ->
         center_radius=sample_optional(0.25 * is_surface, 0.12, 0.7),
         texture_strength=sample_optional(0.5 * (radius_px > 10), 0.02, 0.16),
         relief_strength=sample_optional(0.45 * is_surface, 0.03, 0.3),
-        glint_strength=sample_optional(0.4 * (form == "circular"), 0.15, 0.95),
+        glint_strength=sample_optional(0.5 * (form == "circular"), 0.25, 1),
         halo_strength=sample_optional(0.2, 0.25, 1),
     )
