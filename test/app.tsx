@@ -20,7 +20,10 @@ export const renderApp = async ({
   services = createFakeServices(),
 } = {}) => {
   await Promise.all(samples.map(services.sampleRepository.save));
-  render(<App services={services} />);
+  // On a phone, a string outside a Text is an error.
+  render(<App services={services} />, {
+    unstable_validateStringsRenderedWithinText: true,
+  });
   await flushUpdates();
   return services;
 };

@@ -155,7 +155,6 @@ export const PhotoCanvas = ({
   return (
     <>
       <View style={StyleSheet.absoluteFill}>
-        {' '}
         <Canvas style={styles.canvas}>
           <Group transform={transform}>
             <Image
