@@ -12,18 +12,28 @@ jest.useFakeTimers({
 export const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+const listStringsOutsideText = node => {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text'
+    ? []
+    : node.children.flatMap(listStringsOutsideText);
+};
+
 /** Lets the fakes' promises and the renders that they cause finish. */
-export const flushUpdates = () => advanceTime(0);
+export const flushUpdates = async () => {
+  await advanceTime(0);
+  // A phone rejects these, but the test renderer does not.
+  expect(listStringsOutsideText(screen.root)).toEqual([]);
+};
 
 export const renderApp = async ({
   samples = [],
   services = createFakeServices(),
 } = {}) => {
   await Promise.all(samples.map(services.sampleRepository.save));
-  // On a phone, a string outside a Text is an error.
-  render(<App services={services} />, {
-    unstable_validateStringsRenderedWithinText: true,
-  });
+  render(<App services={services} />);
   await flushUpdates();
   return services;
 };
