@@ -21,7 +21,7 @@ export const MIN_DIAMETER_RANGE_MM: ControlRange = {
 };
 
 export const DEFAULT_CANDIDATE_FILTER: CandidateFilter = {
-  sensitivity: 0.5,
+  sensitivity: 0.55,
   minDiameterMm: 0.2,
 };
 

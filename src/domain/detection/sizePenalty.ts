@@ -5,9 +5,9 @@ import { MIN_PEAK_SCORE, type Peak } from './peaks';
 
 /** Peaks of at least this score define the plate's typical diameter. */
 const CONFIDENT_SCORE = 0.5;
-const TYPICAL_DIAMETER_FRACTION = 0.7;
-/** About 0.8 mm. */
-const MIN_REFERENCE_DIAMETER_PX = 9;
+const TYPICAL_DIAMETER_FRACTION = 0.6;
+/** About 0.7 mm. */
+const MIN_REFERENCE_DIAMETER_PX = 8;
 const MIN_SCORE_FACTOR = 0.5;
 
 /** The smallest diameter that keeps its full score. */
