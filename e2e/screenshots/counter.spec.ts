@@ -40,6 +40,7 @@ test('with a photo', async ({ app, page, captureScreen }) => {
   await app.tapButton('Adjust');
   await captureScreen('photo-outline');
   await app.tapButton('Done');
+  await app.waitForPhoto();
   const { x, y, width, height } = await app.getPhoto().boundingBox();
   await app.spreadFingers({ x: x + width * 0.75, y: y + height * 0.15 }, 3.6);
   await captureScreen('photo-zoomed');
