@@ -29,6 +29,12 @@ test('with a photo', async ({ app, page, captureScreen }) => {
   await app.openNewPlate();
   await app.takePhoto();
   await captureScreen('photo-unmarked');
+  await app.tapButton('Save');
+  await captureScreen('photo-no-marks-dialog');
+  await app.tapButton('Cancel');
+  await app.tapButton('Change photo');
+  await captureScreen('photo-menu-dialog');
+  await app.tapButton('Cancel');
   await app.tapButton('Find colonies');
   await app.getButton(/^Accept/).waitFor();
   await captureScreen('photo-suggestions');

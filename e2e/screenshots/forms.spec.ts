@@ -51,5 +51,7 @@ test('settings', async ({ app, captureScreen }) => {
   await app.fillField('Lower countable limit', '200');
   await captureScreen('settings-error');
   await app.tapButton(/^About Tenfold/);
+  await captureScreen('settings-unsaved-dialog');
+  await app.tapButton('OK');
   await captureScreen('settings-about');
 });
